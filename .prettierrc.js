@@ -1,0 +1,5 @@
+module.exports = {
+    tabWidth: 4,
+    trailingComma: "all",
+    arrowParens: "avoid",
+};
