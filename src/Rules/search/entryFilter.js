@@ -1,0 +1,43 @@
+import { isNarrowingOf, parseQuery } from "./query";
+import { PHONE_SEPARATOR } from "./summary";
+
+const hasPhoneDigits = (searchText, digits) =>
+    searchText.includes(digits, searchText.lastIndexOf(PHONE_SEPARATOR));
+
+const selectMatches = (entries, { words, phoneDigits }) => {
+    if (phoneDigits !== "") {
+        return entries.filter(
+            ({ searchText }) =>
+                hasPhoneDigits(searchText, phoneDigits) ||
+                words.every(word => searchText.includes(word)),
+        );
+    }
+    let matches = entries;
+    for (const word of words) {
+        matches = matches.filter(entry => entry.searchText.includes(word));
+    }
+    return matches;
+};
+
+/**
+ * Returns `filterEntries(text)`, which keeps the order of `entries`. It holds
+ * a stack of ever narrower results: a typed character scans only the previous
+ * matches, and a backspace returns a stored result.
+ */
+export const createEntryFilter = entries => {
+    const results = [{ query: parseQuery(""), matches: entries }];
+    return text => {
+        const query = parseQuery(text);
+        while (!isNarrowingOf(query, results[results.length - 1].query)) {
+            results.pop();
+        }
+        const broader = results[results.length - 1];
+        const isEquivalent = isNarrowingOf(broader.query, query);
+        if (isEquivalent) {
+            return broader.matches;
+        }
+        const matches = selectMatches(broader.matches, query);
+        results.push({ query, matches });
+        return matches;
+    };
+};

@@ -1,0 +1,38 @@
+import { findPartitionIndex } from "../../Utils/arrays";
+import { compareBySortKey } from "../text/sortKey";
+
+/**
+ * Returns the sorted `entries` without `removedEntries` and with
+ * `savedEntries`. Idempotent, so a patch may follow a load that includes it.
+ */
+export const patchEntries = (entries, removedEntries, savedEntries) => {
+    const edits = [
+        ...removedEntries.map(entry => ({ entry, isSaved: false })),
+        ...savedEntries.map(entry => ({ entry, isSaved: true })),
+    ].sort((left, right) => compareBySortKey(left.entry, right.entry));
+
+    const result = [];
+    let readIndex = 0;
+    const copyUntil = endIndex => {
+        while (readIndex < endIndex) {
+            result.push(entries[readIndex++]);
+        }
+    };
+    for (const { entry, isSaved } of edits) {
+        copyUntil(
+            findPartitionIndex(
+                entries,
+                other => compareBySortKey(other, entry) < 0,
+            ),
+        );
+        const nextEntry = entries[readIndex];
+        if (nextEntry && compareBySortKey(nextEntry, entry) === 0) {
+            readIndex++;
+        }
+        if (isSaved) {
+            result.push(entry);
+        }
+    }
+    copyUntil(entries.length);
+    return result;
+};
