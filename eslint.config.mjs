@@ -47,6 +47,7 @@ export default [
             // The resolver cannot read package export maps; the bundlers check those.
             "import/no-unresolved": ["error", { ignore: ["^[^.]", "\\?"] }],
             "local/no-unused-styles": "error",
+            "react/no-unknown-property": ["error", { ignore: ["onScrollEnd"] }],
             "react/prop-types": "off",
             "react-hooks/exhaustive-deps": "error",
             "react-hooks/rules-of-hooks": "error",

@@ -1,6 +1,6 @@
 // For each directory of src, the other directories that it may import.
 const ALLOWED_IMPORTS = {
-    Routes: ["Screens", "Components", "Hooks", "stores", "Config"],
+    Routes: ["Screens", "Components", "Hooks", "stores", "Utils", "Config"],
     Screens: ["Components", "Hooks", "stores", "Rules", "Utils", "Config"],
     Components: ["Rules", "Utils", "Config"],
     Hooks: ["Api", "stores", "Rules", "Utils", "Config"],

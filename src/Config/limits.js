@@ -1,5 +1,8 @@
 export const MAX_CONTACT_COUNT = 100_000;
 export const MAX_IMPORT_FILE_BYTES = 100 * 1024 * 1024;
+export const MAX_CSV_COLUMN_COUNT = 500;
+export const MAX_IMPORTED_GROUP_COUNT = 500;
+export const MAX_RECIPIENT_COUNT = 1_000;
 export const LARGE_EMAIL_BODY_BYTES = 100 * 1024;
 
 // Text limits, in Unicode code points.

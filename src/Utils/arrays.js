@@ -6,17 +6,21 @@ export const splitIntoChunks = (items, chunkSize) => {
     return chunks;
 };
 
+/** Adds `item` to the array that the Map `groups` holds under `key`. */
+export const appendToGroup = (groups, key, item) => {
+    const group = groups.get(key);
+    if (group) {
+        group.push(item);
+    } else {
+        groups.set(key, [item]);
+    }
+};
+
 /** Returns a Map from `getKey(item)` to its items. Hermes has no Map.groupBy. */
 export const groupItems = (items, getKey) => {
     const groups = new Map();
     for (const item of items) {
-        const key = getKey(item);
-        const group = groups.get(key);
-        if (group) {
-            group.push(item);
-        } else {
-            groups.set(key, [item]);
-        }
+        appendToGroup(groups, getKey(item), item);
     }
     return groups;
 };
@@ -31,10 +35,10 @@ export const compareValues = (left, right) => {
 
 /**
  * Binary search: the first index at which `isBefore(item)` is false.
- * `isBefore` must be true for a prefix of `items` and false for the rest.
+ * From `startIndex` on, it must be true for a prefix and false for the rest.
  */
-export const findPartitionIndex = (items, isBefore) => {
-    let low = 0;
+export const findPartitionIndex = (items, isBefore, startIndex = 0) => {
+    let low = startIndex;
     let high = items.length;
     while (low < high) {
         const middle = Math.floor((low + high) / 2);
@@ -45,4 +49,10 @@ export const findPartitionIndex = (items, isBefore) => {
         }
     }
     return low;
+};
+
+export const indexById = items => {
+    const itemsById = new Map();
+    items.forEach(item => itemsById.set(item.id, item));
+    return itemsById;
 };

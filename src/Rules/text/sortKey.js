@@ -18,9 +18,13 @@ export const buildSortKey = text => {
     return prefix + folded;
 };
 
-/** The list heading for `sortKey`: its capital initial, or "#". */
-export const getSectionLetter = sortKey =>
-    sortKey[0] === LETTER_PREFIX ? sortKey[1].toUpperCase() : "#";
+/** The list heading: a capital initial, "#", or a dash for an empty key. */
+export const getSectionLetter = sortKey => {
+    if (sortKey === "") {
+        return "–";
+    }
+    return sortKey[0] === LETTER_PREFIX ? sortKey[1].toUpperCase() : "#";
+};
 
 /** Comparator for objects with a `sortKey`; `id` breaks ties. */
 export const compareBySortKey = (left, right) =>

@@ -1,6 +1,9 @@
+import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
+import { startOfMinute } from "date-fns/startOfMinute";
 
 // A Date value is a calendar day, "YYYY-MM-DD", and never passes through UTC.
 // A Date/Time value is an instant, in ISO format, and is shown in local time.
@@ -12,10 +15,24 @@ export const hasKnownYear = day => !day.startsWith(UNKNOWN_YEAR);
 
 export const replaceYear = (day, year) => `${year}${day.slice(4)}`;
 
+const padWithZeros = (number, length) => String(number).padStart(length, "0");
+
+/** `month` counts from 1. The result may be a day that does not exist. */
+export const buildCalendarDay = (year, month, day) =>
+    `${padWithZeros(year, 4)}-${padWithZeros(month, 2)}-${padWithZeros(day, 2)}`;
+
+/** For files that other programs read: "--MM-DD" when the year is unknown. */
+export const toPortableDay = day =>
+    hasKnownYear(day) ? day : replaceYear(day, "-");
+
 /** Local noon of `day`: midnight does not exist on some clock-change days. */
 export const parseCalendarDay = day => parseISO(`${day}T12:00`);
 
-export const toCalendarDay = date => format(date, "yyyy-MM-dd");
+export const toCalendarDay = date =>
+    formatISO(date, { representation: "date" });
+
+export const addCalendarDays = (day, dayCount) =>
+    toCalendarDay(addDays(parseCalendarDay(day), dayCount));
 
 export const isCalendarDay = text =>
     /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseCalendarDay(text));
@@ -37,3 +54,6 @@ export const formatInstant = instant => {
 /** The ISO timestamp of `epochMilliseconds`. */
 export const toTimestamp = epochMilliseconds =>
     new Date(epochMilliseconds).toISOString();
+
+/** The stored form of a picked Date/Time; the scroller has no seconds. */
+export const toMinuteInstant = date => startOfMinute(date).toISOString();

@@ -1,3 +1,4 @@
+import Big from "big.js";
 import { toAsciiDigits } from "../text/digits";
 
 const DECIMAL_TEXT = /^-?(?:\d+(?:\.\d*)?|\.\d+)$/;
@@ -17,3 +18,7 @@ export const parseNumber = (text, decimalSeparator = ".") => {
         ? { value }
         : { error: `Enter a number like 12 or -3${decimalSeparator}5.` };
 };
+
+/** Exact comparator for stored numbers, which may exceed double precision. */
+export const compareNumbers = (left, right) =>
+    left === right ? 0 : Number(left) - Number(right) || Big(left).cmp(right);
