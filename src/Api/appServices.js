@@ -15,6 +15,8 @@ export const createAppServices = platformServices => {
         createId: createIdGenerator(platformServices),
         contactIndex: createContactIndex(platformServices.storage),
         enqueueChange: createTaskQueue(),
+        // Jobs of many transactions that must not interleave: import, restore.
+        enqueueJob: createTaskQueue(),
         // `revision` counts changes to the book; `undo` is { message, change }.
         changeStore: createStore(() => ({ revision: 0, undo: null })),
     };

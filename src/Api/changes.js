@@ -1,9 +1,7 @@
-import { MAX_CONTACT_COUNT } from "../Config/limits";
 import { invertChange } from "../Rules/changes/rowChange";
-import { formatInteger } from "../Rules/text/format";
+import { assertContactCount } from "../Rules/contacts/contactCount";
 import { toTimestamp } from "../Rules/values/date";
 import { splitIntoChunks } from "../Utils/arrays";
-import { UserFacingError } from "../Utils/errors";
 import { yieldToEventLoop } from "../Utils/scheduling";
 import { createWriter } from "./writer";
 
@@ -18,11 +16,7 @@ export const assertContactCapacity = async ({ contactIndex }, addedCount) => {
         return;
     }
     const entries = await contactIndex.getEntries();
-    if (entries.length + addedCount > MAX_CONTACT_COUNT) {
-        throw new UserFacingError(
-            `Kithfolio holds at most ${formatInteger(MAX_CONTACT_COUNT)} contacts.`,
-        );
-    }
+    assertContactCount(entries.length + addedCount);
 };
 
 const writeInSlices = async (items, writeSlice) => {

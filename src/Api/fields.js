@@ -44,13 +44,12 @@ const validateDefinition = (writer, definition) => {
 export const insertDefinition = (
     services,
     writer,
-    { target, name, type, repeatsYearly = false },
+    { id = services.createId(), target, name, type, repeatsYearly = false },
 ) => {
     const sortOrders = listSiblings(writer, { target }).map(
         sibling => sibling.sortOrder,
     );
     const sortOrder = Math.max(-1, ...sortOrders) + 1;
-    const id = services.createId();
     return writer.writeDefinition(
         null,
         validateDefinition(writer, {

@@ -102,7 +102,11 @@ export const deleteGroup = (services, groupId) =>
     );
 
 /** Returns the number of contacts whose membership changed. */
-const writeMemberships = async (tx, writer, { groupId, ids, isMember }) => {
+export const writeMemberships = async (
+    tx,
+    writer,
+    { groupId, ids, isMember },
+) => {
     let changedCount = 0;
     for (const pageIds of splitIntoChunks(ids, MEMBER_PAGE_SIZE)) {
         const contacts = await tx.list("contacts", {

@@ -60,11 +60,3 @@ export async function* readContactPages(source, contactIds) {
         yield await readContacts(source, pageIds);
     }
 }
-
-/** The id of every contact, in alphabetical order of display name. */
-export const readContactIds = async source => {
-    const rows = await readAllRows(source, "summaries", {
-        fields: ["contactId"],
-    });
-    return rows.map(row => row.contactId);
-};

@@ -5,8 +5,7 @@ import {
     toContactRows,
 } from "../Rules/contacts/contactRows";
 import { toTimestamp } from "../Rules/values/date";
-
-const indexById = rows => new Map(rows.map(row => [row.id, row]));
+import { indexById } from "../Utils/arrays";
 
 /**
  * Creates the one writer of the book for a transaction. It only records

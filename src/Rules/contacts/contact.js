@@ -1,3 +1,4 @@
+import { MAX_NOTES_LENGTH } from "../../Config/limits";
 import { DETAIL_KINDS } from "./detailKinds";
 
 export const NAME_COLUMNS = [
@@ -5,6 +6,13 @@ export const NAME_COLUMNS = [
     { name: "lastName", label: "Last name", inputType: "name" },
     { name: "company", label: "Company", inputType: "name" },
 ];
+
+export const NOTES_COLUMN = {
+    name: "notes",
+    label: "Notes",
+    isMultiline: true,
+    maxLength: MAX_NOTES_LENGTH,
+};
 
 /**
  * A "whole contact": the one shape that every source produces and every output
@@ -45,6 +53,12 @@ export const getDisplayName = ({ firstName, lastName, company }) =>
 /** The company, unless it already serves as the display name. */
 export const getDisplayCompany = ({ firstName, lastName, company }) =>
     firstName || lastName ? company : "";
+
+/** Up to two capitals; empty if the name has no letter. */
+export const getInitials = ({ firstName, lastName, company }) =>
+    (firstName || lastName ? [firstName, lastName] : [company])
+        .map(name => /\p{L}/u.exec(name)?.[0].toUpperCase())
+        .join("");
 
 /** Everything that can hold custom values: the contact and its details. */
 export const listValueOwners = contact =>

@@ -36,6 +36,8 @@ const formatAddress = ({ street, city, region, postalCode, country }) =>
         .filter(Boolean)
         .join(", ");
 
+export const LABEL_COLUMN = { name: "label", label: "Label" };
+
 export const PHONE_KIND = {
     collection: "phones",
     target: "phone",
@@ -67,9 +69,7 @@ export const EMAIL_KIND = {
     suggestedLabels: ["Work", "Home", "Other"],
     parse: createColumnParser("address", parseEmail),
     formatValue: email => email.address,
-    actions: [
-        { name: "Email", icon: "mail", buildUrl: to => buildMailUrl({ to }) },
-    ],
+    actions: [{ name: "Email", icon: "mail", buildUrl: buildMailUrl }],
 };
 
 export const ADDRESS_KIND = {

@@ -1,15 +1,11 @@
-import { MAX_LINE_LENGTH, MAX_NOTES_LENGTH } from "../../Config/limits";
+import { MAX_LINE_LENGTH } from "../../Config/limits";
 import { FIELD_TYPES, filterByTarget } from "../fields/fieldTypes";
 import { cleanLine, cleanText } from "../text/clean";
 import { getLengthError } from "../text/length";
-import { getDisplayName, NAME_COLUMNS } from "./contact";
-import { DETAIL_KINDS } from "./detailKinds";
+import { getDisplayName, NAME_COLUMNS, NOTES_COLUMN } from "./contact";
+import { DETAIL_KINDS, LABEL_COLUMN } from "./detailKinds";
 
-const CONTACT_COLUMNS = [
-    ...NAME_COLUMNS,
-    { name: "notes", isMultiline: true, maxLength: MAX_NOTES_LENGTH },
-];
-const LABEL_COLUMN = { name: "label" };
+const CONTACT_COLUMNS = [...NAME_COLUMNS, NOTES_COLUMN];
 
 /** Identifies a form input: `name` is a column or a field definition id. */
 export const getInputKey = (owner, name) => `${owner.id}.${name}`;

@@ -18,7 +18,7 @@ const formatVerbatim = value => value;
 export const FIELD_TYPES = {
     none: {
         name: "None",
-        description: "Free text",
+        description: "Free text, which the filter also searches.",
         icon: "type",
         inputType: "text",
         parse: value => ({ value }),
@@ -26,7 +26,7 @@ export const FIELD_TYPES = {
     },
     date: {
         name: "Date",
-        description: "A calendar day",
+        description: "A calendar day. It appears in the Agenda.",
         icon: "calendar",
         isDate: true,
         parse: value =>
@@ -35,7 +35,7 @@ export const FIELD_TYPES = {
     },
     datetime: {
         name: "Date/Time",
-        description: "A day and a time",
+        description: "A day and a time. It appears in the Agenda.",
         icon: "clock",
         isDate: true,
         parse: value =>
@@ -44,7 +44,7 @@ export const FIELD_TYPES = {
     },
     link: {
         name: "Link",
-        description: "Opens in the browser",
+        description: "A web address that opens in the browser.",
         icon: "link",
         inputType: "url",
         parse: parseLink,
@@ -52,7 +52,7 @@ export const FIELD_TYPES = {
     },
     number: {
         name: "Number",
-        description: "An amount or a count",
+        description: "An amount or a count. The Summary totals it.",
         icon: "hash",
         inputType: "number",
         parse: parseNumber,
@@ -86,3 +86,13 @@ export const sortDefinitions = definitions =>
 /** "Renewal" for a contact's field, "Phone: Extension" for a detail's. */
 export const getQualifiedName = ({ target, name }) =>
     target === "contact" ? name : `${FIELD_TARGET_NAMES[target]}: ${name}`;
+
+export const FIELD_TYPE_OPTIONS = Object.entries(FIELD_TYPES).map(
+    ([value, { name }]) => ({ value, label: name }),
+);
+
+export const toFieldOptions = definitions =>
+    definitions.map(definition => ({
+        value: definition.id,
+        label: getQualifiedName(definition),
+    }));

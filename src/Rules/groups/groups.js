@@ -11,3 +11,9 @@ export const parseGroupName = (text, otherGroups) =>
         ALL_CONTACTS_NAME,
         ...otherGroups.map(group => group.name),
     ]);
+
+/** The names of the contact's groups, in the order of `groups`. */
+export const listGroupNames = (contact, groups) =>
+    groups
+        .filter(group => contact.groupIds.includes(group.id))
+        .map(group => group.name);

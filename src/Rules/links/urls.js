@@ -25,17 +25,16 @@ export const buildTextMessageUrl = (numbers, platform) => {
         : `sms:${recipients}`;
 };
 
-export const buildMailUrl = ({ to = "", bcc = [], body = "" }) => {
-    const headers = [];
-    if (bcc.length > 0) {
-        headers.push(`bcc=${bcc.map(encodeEmailAddress).join(",")}`);
-    }
-    if (body !== "") {
-        headers.push(`body=${encodeComponent(body.replace(/\r?\n/g, "\r\n"))}`);
-    }
-    const query = headers.length > 0 ? `?${headers.join("&")}` : "";
-    return `mailto:${encodeEmailAddress(to)}${query}`;
-};
+export const buildMailUrl = address => `mailto:${encodeEmailAddress(address)}`;
+
+export const buildBccMailUrl = addresses =>
+    `mailto:?bcc=${addresses.map(encodeEmailAddress).join(",")}`;
+
+/** A draft's URL is this, followed by each part of its body, encoded. */
+export const MAIL_BODY_URL_PREFIX = "mailto:?body=";
+
+export const encodeMailBody = text =>
+    encodeComponent(text.replace(/\r?\n/g, "\r\n"));
 
 export const buildMapUrl = (addressLine, platform) =>
     (platform === "ios" ? "maps://?daddr=" : "geo:0,0?q=") +
