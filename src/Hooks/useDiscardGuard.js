@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { askToDiscard } from "../stores/dialogStore";
+
+/**
+ * Asks before a screen with unsaved changes is left, by any means.
+ * After a save, `leaveScreen(navigate)` lifts the guard and then navigates.
+ */
+export const useDiscardGuard = hasChanges => {
+    const navigation = useNavigation();
+    const [exit, setExit] = useState(null);
+
+    usePreventRemove(hasChanges && !exit, async ({ data }) => {
+        if (await askToDiscard()) {
+            navigation.dispatch(data.action);
+        }
+    });
+    useEffect(() => {
+        exit?.navigate();
+    }, [exit]);
+
+    return {
+        isLeaving: exit !== null,
+        leaveScreen: navigate => setExit(current => current ?? { navigate }),
+    };
+};
