@@ -1,5 +1,4 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useState } from "react";
 import { StatusBar } from "react-native";
 import {
     initialWindowMetrics,
@@ -10,10 +9,24 @@ import { createQueryClient } from "./Hooks/queryClient";
 import { ServicesContext } from "./Hooks/useServices";
 import Root from "./Routes/Root";
 
+// Android can recreate its activity, and so remount App, while JavaScript and
+// a running import live on.
+const instancesByServices = new WeakMap();
+
+const getAppInstance = platformServices => {
+    if (!instancesByServices.has(platformServices)) {
+        const services = createAppServices(platformServices);
+        instancesByServices.set(platformServices, {
+            services,
+            queryClient: createQueryClient(services),
+        });
+    }
+    return instancesByServices.get(platformServices);
+};
+
 /** `services` is described in Services/interfaces.js. */
 const App = ({ services: platformServices }) => {
-    const [services] = useState(() => createAppServices(platformServices));
-    const [queryClient] = useState(() => createQueryClient(services));
+    const { services, queryClient } = getAppInstance(platformServices);
     return (
         <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>

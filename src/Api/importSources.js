@@ -30,7 +30,7 @@ export const readDeviceSource = async services => {
 
 /** Resolves with the { name, bytes } of the file that the user picks, or null. */
 export const pickImportFile = async ({ files }, input, onProgress) => {
-    const file = await files.pick();
+    const file = await files.pick(MAX_IMPORT_FILE_BYTES);
     if (!file) {
         return null;
     }

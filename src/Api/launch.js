@@ -1,3 +1,4 @@
+import { discardUndo } from "./changes";
 import { reconcileInstallation } from "./installation";
 import { readLockStatus } from "./lock";
 
@@ -5,6 +6,7 @@ import { readLockStatus } from "./lock";
 export const launchApp = async services => {
     await services.storage.open();
     const lockStatus = await readLockStatus(services);
+    discardUndo(services);
     services.contactIndex.load();
     // Neither may block the launch. The next launch repeats both, and a device
     // import reconciles again before it reads any id.

@@ -57,6 +57,8 @@ const TextBox = ({
                 aria-invalid={hasError}
                 autoComplete="off"
                 multiline={isMultiline}
+                // iOS keeps the caret above the keyboard only if the input grows.
+                scrollEnabled={!isMultiline}
                 placeholderTextColor={colors.placeholder}
                 style={[styles.input, isMultiline && styles.multiline]}
                 onFocus={handleFocus}
@@ -86,5 +88,5 @@ const useStyles = createStylesHook(colors => ({
         outlineStyle: "solid",
         outlineWidth: 0,
     },
-    multiline: { minHeight: 72, maxHeight: 240, textAlignVertical: "top" },
+    multiline: { minHeight: 72, textAlignVertical: "top" },
 }));

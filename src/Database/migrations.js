@@ -2,67 +2,108 @@ import { UserFacingError } from "../Utils/errors";
 
 // Migration N is MIGRATIONS[N - 1]. A released migration is never edited.
 // All SQL must run on SQLite 3.9, the version in Android 7.
+// The iOS driver may bind "" as NULL; INSERT OR REPLACE then stores the DEFAULT.
 export const MIGRATIONS = [
     [
         `CREATE TABLE contacts (
-            id TEXT PRIMARY KEY, firstName TEXT NOT NULL,
-            lastName TEXT NOT NULL, company TEXT NOT NULL,
-            deviceContactId TEXT, isFavorite INTEGER NOT NULL,
-            createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL,
-            notes TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            firstName TEXT NOT NULL DEFAULT '',
+            lastName TEXT NOT NULL DEFAULT '',
+            company TEXT NOT NULL DEFAULT '',
+            deviceContactId TEXT,
+            isFavorite INTEGER NOT NULL,
+            createdAt TEXT NOT NULL,
+            updatedAt TEXT NOT NULL,
+            notes TEXT NOT NULL DEFAULT ''
         ) WITHOUT ROWID`,
         `CREATE TABLE addresses (
-            id TEXT PRIMARY KEY, contactId TEXT NOT NULL, label TEXT NOT NULL,
-            sortOrder INTEGER NOT NULL, street TEXT NOT NULL,
-            city TEXT NOT NULL, region TEXT NOT NULL,
-            postalCode TEXT NOT NULL, country TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            contactId TEXT NOT NULL,
+            label TEXT NOT NULL DEFAULT '',
+            sortOrder INTEGER NOT NULL,
+            street TEXT NOT NULL DEFAULT '',
+            city TEXT NOT NULL DEFAULT '',
+            region TEXT NOT NULL DEFAULT '',
+            postalCode TEXT NOT NULL DEFAULT '',
+            country TEXT NOT NULL DEFAULT ''
         ) WITHOUT ROWID`,
         `CREATE TABLE phones (
-            id TEXT PRIMARY KEY, contactId TEXT NOT NULL, label TEXT NOT NULL,
-            sortOrder INTEGER NOT NULL, number TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            contactId TEXT NOT NULL,
+            label TEXT NOT NULL DEFAULT '',
+            sortOrder INTEGER NOT NULL,
+            number TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE emails (
-            id TEXT PRIMARY KEY, contactId TEXT NOT NULL, label TEXT NOT NULL,
-            sortOrder INTEGER NOT NULL, address TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            contactId TEXT NOT NULL,
+            label TEXT NOT NULL DEFAULT '',
+            sortOrder INTEGER NOT NULL,
+            address TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE websites (
-            id TEXT PRIMARY KEY, contactId TEXT NOT NULL, label TEXT NOT NULL,
-            sortOrder INTEGER NOT NULL, url TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            contactId TEXT NOT NULL,
+            label TEXT NOT NULL DEFAULT '',
+            sortOrder INTEGER NOT NULL,
+            url TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE fieldDefinitions (
-            id TEXT PRIMARY KEY, target TEXT NOT NULL, name TEXT NOT NULL,
-            type TEXT NOT NULL, sortOrder INTEGER NOT NULL,
+            id TEXT PRIMARY KEY,
+            target TEXT NOT NULL,
+            name TEXT NOT NULL,
+            type TEXT NOT NULL,
+            sortOrder INTEGER NOT NULL,
             repeatsYearly INTEGER NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE fieldValues (
-            id TEXT PRIMARY KEY, definitionId TEXT NOT NULL,
-            ownerId TEXT NOT NULL, contactId TEXT NOT NULL, value TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            definitionId TEXT NOT NULL,
+            ownerId TEXT NOT NULL,
+            contactId TEXT NOT NULL,
+            value TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE "groups" (
-            id TEXT PRIMARY KEY, name TEXT NOT NULL, createdAt TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            name TEXT NOT NULL,
+            createdAt TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE groupMembers (
-            id TEXT PRIMARY KEY, groupId TEXT NOT NULL, contactId TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            groupId TEXT NOT NULL,
+            contactId TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE settings (
-            id TEXT PRIMARY KEY, passwordHash TEXT, passwordSalt TEXT,
-            failedAttempts INTEGER NOT NULL, lockedUntil TEXT
+            id TEXT PRIMARY KEY,
+            passwordHash TEXT,
+            passwordSalt TEXT,
+            failedAttempts INTEGER NOT NULL,
+            lockedUntil TEXT
         ) WITHOUT ROWID`,
         `CREATE TABLE summaries (
-            id TEXT PRIMARY KEY, contactId TEXT NOT NULL, name TEXT NOT NULL,
-            company TEXT NOT NULL, phone TEXT NOT NULL,
-            isFavorite INTEGER NOT NULL, searchText TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            contactId TEXT NOT NULL,
+            name TEXT NOT NULL,
+            company TEXT NOT NULL DEFAULT '',
+            phone TEXT NOT NULL DEFAULT '',
+            isFavorite INTEGER NOT NULL,
+            searchText TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE importKeys (
-            id TEXT PRIMARY KEY, contactId TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            contactId TEXT NOT NULL
         ) WITHOUT ROWID`,
-        "CREATE TABLE deletedDeviceContacts (id TEXT PRIMARY KEY) WITHOUT ROWID",
+        `CREATE TABLE deletedDeviceContacts (
+            id TEXT PRIMARY KEY
+        ) WITHOUT ROWID`,
         `CREATE TABLE distinctPairs (
-            id TEXT PRIMARY KEY, contactId TEXT NOT NULL,
+            id TEXT PRIMARY KEY,
+            contactId TEXT NOT NULL,
             otherContactId TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE metadata (
-            id TEXT PRIMARY KEY, value TEXT NOT NULL
+            id TEXT PRIMARY KEY,
+            value TEXT NOT NULL
         ) WITHOUT ROWID`,
         "CREATE INDEX contactsByFavorite ON contacts (isFavorite, id)",
         "CREATE INDEX addressesByContact ON addresses (contactId)",

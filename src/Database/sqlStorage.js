@@ -102,11 +102,12 @@ export const createSqlStorage = driver => {
         );
 
     return {
-        open: async () => {
-            await driver.open();
-            await migrateDatabase(driver);
-            await dropStagingTables(driver);
-        },
+        open: () =>
+            enqueueTransaction(async () => {
+                await driver.open();
+                await migrateDatabase(driver);
+                await dropStagingTables(driver);
+            }),
         get: getRow,
         list: listRows,
         save: (collection, rows) =>

@@ -9,10 +9,11 @@ import { askToDiscard } from "../stores/dialogStore";
 export const useDiscardGuard = hasChanges => {
     const navigation = useNavigation();
     const [exit, setExit] = useState(null);
+    const leaveScreen = navigate => setExit(current => current ?? { navigate });
 
     usePreventRemove(hasChanges && !exit, async ({ data }) => {
         if (await askToDiscard()) {
-            navigation.dispatch(data.action);
+            leaveScreen(() => navigation.dispatch(data.action));
         }
     });
     useEffect(() => {
@@ -21,6 +22,6 @@ export const useDiscardGuard = hasChanges => {
 
     return {
         isLeaving: exit !== null,
-        leaveScreen: navigate => setExit(current => current ?? { navigate }),
+        leaveScreen,
     };
 };

@@ -12,7 +12,11 @@ export const useLaunch = () => {
         launchApp(services).then(
             lockStatus => {
                 const isUnlocked = !lockStatus.hasPassword;
-                useSessionStore.setState({ ...lockStatus, isUnlocked });
+                useSessionStore.setState({
+                    ...lockStatus,
+                    isUnlocked,
+                    isCovered: false,
+                });
                 setState({ isReady: true, error: null });
             },
             error => setState({ isReady: false, error }),

@@ -47,7 +47,8 @@ const SERVICE_METHODS = {
         // (file, mimeType) => true once saved where the user chose, or false
         // if canceled.
         "saveAs",
-        // () => the file that the user chose, with `size` in bytes, or null.
+        // (maxSize) => the file that the user chose, with `size` in bytes, or
+        // null. A file over the optional `maxSize` cannot be read.
         "pick",
         // (pickedFile, offset, length) => Uint8Array, shorter at end of file.
         "readBytes",

@@ -6,7 +6,6 @@ import Column from "../../Components/Column";
 import ScreenFrame from "../../Components/ScreenFrame";
 import ScrollBody from "../../Components/ScrollBody";
 import { useSaveContact } from "../../Hooks/useContacts";
-import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { NAME_COLUMNS, NOTES_COLUMN } from "../../Rules/contacts/contact";
 import { DETAIL_KINDS } from "../../Rules/contacts/detailKinds";
 import { getDecimalSeparator } from "../../Rules/values/number";
@@ -19,9 +18,14 @@ import { useFormErrors } from "./useFormErrors";
 
 const ContactForm = ({ contactId, storedContact }) => {
     const navigation = useNavigation();
-    const { draft, setDraft, hasChanges, isNew, createEmptyDetail } =
-        useContactDraft(contactId, storedContact);
-    const { isLeaving, leaveScreen } = useDiscardGuard(hasChanges);
+    const {
+        draft,
+        setDraft,
+        isLeaving,
+        leaveScreen,
+        isNew,
+        createEmptyDetail,
+    } = useContactDraft(contactId, storedContact);
     const formErrors = useFormErrors();
     const saveContact = useSaveContact();
     const inputProps = { owner: draft, formErrors, onChange: setDraft };

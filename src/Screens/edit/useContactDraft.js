@@ -1,11 +1,14 @@
 import { useEffect, useRef, useState } from "react";
+import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { useServices } from "../../Hooks/useServices";
 import { createContact, createDetail } from "../../Rules/contacts/contact";
 import { PHONE_KIND } from "../../Rules/contacts/detailKinds";
 import { setSuspendedDraft, useDraftStore } from "../../stores/draftStore";
-import { useSessionStore } from "../../stores/sessionStore";
 
-/** The contact being edited. A changed draft outlives the lock screen. */
+/**
+ * The contact being edited. If the form unmounts with changes that were neither
+ * saved nor discarded, as the lock makes it do, the list offers to resume them.
+ */
 export const useContactDraft = (contactId, storedContact) => {
     const { createId } = useServices();
     const createEmptyDetail = kind =>
@@ -23,24 +26,22 @@ export const useContactDraft = (contactId, storedContact) => {
         () => useDraftStore.getState().suspendedDrafts[original.id] ?? original,
     );
     const hasChanges = JSON.stringify(draft) !== JSON.stringify(original);
+    const discardGuard = useDiscardGuard(hasChanges);
 
     const unsavedDraft = useRef(null);
     useEffect(() => {
-        unsavedDraft.current = hasChanges ? draft : null;
+        unsavedDraft.current =
+            hasChanges && !discardGuard.isLeaving ? draft : null;
     });
     useEffect(() => {
         setSuspendedDraft(original.id, null);
-        return () => {
-            if (!useSessionStore.getState().isUnlocked) {
-                setSuspendedDraft(original.id, unsavedDraft.current);
-            }
-        };
+        return () => setSuspendedDraft(original.id, unsavedDraft.current);
     }, [original.id]);
 
     return {
         draft,
         setDraft,
-        hasChanges,
+        ...discardGuard,
         isNew: original.createdAt === null,
         createEmptyDetail,
     };
