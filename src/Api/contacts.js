@@ -85,7 +85,7 @@ export const setFieldOnContacts = (
     commitChange(
         services,
         async (tx, writer) => {
-            const definition = writer.definitionsById.get(definitionId);
+            const definition = writer.getDefinition(definitionId);
             const line = cleanLine(text);
             const value =
                 line &&

@@ -71,7 +71,7 @@ export const createDefinition = (services, properties) =>
 /** `updates` may hold `name`, `type` and `repeatsYearly`. */
 export const updateDefinition = (services, { id, ...updates }) =>
     commitChange(services, async (tx, writer) => {
-        const stored = writer.definitionsById.get(id);
+        const stored = writer.getDefinition(id);
         const updated = validateDefinition(writer, { ...stored, ...updates });
         const values = await tx.list("fieldValues", {
             where: { definitionId: id },

@@ -3,7 +3,7 @@ import { FAVORITES_ID, parseGroupName } from "../Rules/groups/groups";
 import { formatCount } from "../Rules/text/format";
 import { sortByName } from "../Rules/text/sortKey";
 import { splitIntoChunks } from "../Utils/arrays";
-import { getValueOrThrow, UserFacingError } from "../Utils/errors";
+import { getValueOrThrow } from "../Utils/errors";
 import { commitChange } from "./changes";
 import { readAllRows, readRowPages } from "./reader";
 
@@ -75,7 +75,7 @@ export const createGroup = (services, name) =>
 
 export const renameGroup = (services, { id, name }) =>
     commitChange(services, (tx, writer) => {
-        const stored = writer.groupsById.get(id);
+        const stored = writer.getGroup(id);
         return writer.writeGroup(
             stored,
             validateGroup(writer, { ...stored, name }),
@@ -107,6 +107,7 @@ export const writeMemberships = async (
     writer,
     { groupId, ids, isMember },
 ) => {
+    const group = writer.getGroup(groupId);
     let changedCount = 0;
     for (const pageIds of splitIntoChunks(ids, MEMBER_PAGE_SIZE)) {
         const contacts = await tx.list("contacts", {
@@ -114,7 +115,7 @@ export const writeMemberships = async (
             fields: [],
         });
         const memberRows = contacts.map(({ id }) =>
-            buildMemberRow(id, groupId),
+            buildMemberRow(id, group.id),
         );
         const storedRows = await tx.list("groupMembers", {
             where: { id: memberRows.map(row => row.id) },
@@ -134,9 +135,6 @@ export const updateMembers = (
     commitChange(
         services,
         async (tx, writer) => {
-            if (!writer.groupsById.has(groupId)) {
-                throw new UserFacingError("This group no longer exists.");
-            }
             const addedCount = await writeMemberships(tx, writer, {
                 groupId,
                 ids: addedIds,

@@ -25,40 +25,68 @@ const toLockStatus = ({ passwordHash, lockedUntil }) => ({
 export const readLockStatus = async ({ storage }) =>
     toLockStatus(await readSettings(storage));
 
-/** Counts a wrong `password` toward the lockout; a right one saves `updates`. */
-const attemptPassword = ({ storage, clock }, password, updates) =>
-    storage.transaction(async tx => {
-        const settings = await readSettings(tx);
-        const { passwordHash, passwordSalt, lockedUntil } = settings;
-        if (getLockoutRemainingMs(lockedUntil, clock.now()) > 0) {
-            return { isAccepted: false, status: toLockStatus(settings) };
-        }
-        const isAccepted =
-            passwordHash === null ||
-            hashPassword(password, passwordSalt) === passwordHash;
-        const updated = isAccepted
-            ? { ...settings, ...NO_FAILURES, ...updates }
-            : { ...settings, ...addFailedAttempt(settings, clock.now()) };
-        // A full disk must not keep the owner out, so nothing is rewritten.
-        if (Object.keys(updated).some(key => updated[key] !== settings[key])) {
-            await tx.save("settings", [updated]);
-        }
-        return { isAccepted, status: toLockStatus(updated) };
-    });
+/** Returns { isAccepted, settings }, with a wrong `password` counted. */
+const evaluateAttempt = (settings, password, now) => {
+    const { passwordHash, passwordSalt, lockedUntil } = settings;
+    if (getLockoutRemainingMs(lockedUntil, now) > 0) {
+        return { isAccepted: false, settings };
+    }
+    const isAccepted =
+        passwordHash === null ||
+        hashPassword(password, passwordSalt) === passwordHash;
+    const failures = isAccepted ? NO_FAILURES : addFailedAttempt(settings, now);
+    return { isAccepted, settings: { ...settings, ...failures } };
+};
 
 /** Resolves with { isAccepted, status }. */
-export const verifyPassword = (services, { password }) =>
-    attemptPassword(services, password, {});
+export const verifyPassword = async ({ storage, clock }, { password }) => {
+    let attempt;
+    try {
+        await storage.transaction(async tx => {
+            attempt = evaluateAttempt(
+                await readSettings(tx),
+                password,
+                clock.now(),
+            );
+            await tx.save("settings", [attempt.settings]);
+        });
+    } catch (error) {
+        // A full disk must not keep out the user who knows the password.
+        if (!attempt?.isAccepted) {
+            throw error;
+        }
+    }
+    return {
+        isAccepted: attempt.isAccepted,
+        status: toLockStatus(attempt.settings),
+    };
+};
+
+const buildPasswordColumns = (password, random) => {
+    if (password === null) {
+        return NO_PASSWORD;
+    }
+    const passwordSalt = toHex(random.getBytes(SALT_BYTE_COUNT));
+    return { passwordSalt, passwordHash: hashPassword(password, passwordSalt) };
+};
 
 /** Like verifyPassword, then stores `newPassword`; null removes the password. */
-export const changePassword = (services, { password, newPassword }) => {
-    if (newPassword === null) {
-        return attemptPassword(services, password, NO_PASSWORD);
-    }
-    const passwordSalt = toHex(services.random.getBytes(SALT_BYTE_COUNT));
-    const passwordHash = hashPassword(newPassword, passwordSalt);
-    return attemptPassword(services, password, { passwordHash, passwordSalt });
-};
+export const changePassword = (
+    { storage, clock, random },
+    { password, newPassword },
+) =>
+    storage.transaction(async tx => {
+        const { isAccepted, settings } = evaluateAttempt(
+            await readSettings(tx),
+            password,
+            clock.now(),
+        );
+        const updated = isAccepted
+            ? { ...settings, ...buildPasswordColumns(newPassword, random) }
+            : settings;
+        await tx.save("settings", [updated]);
+        return { isAccepted, status: toLockStatus(updated) };
+    });
 
 /** Call once a lockout has been counted down, whatever the clock now says. */
 export const endLockout = ({ storage }) =>

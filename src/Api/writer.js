@@ -6,6 +6,7 @@ import {
 } from "../Rules/contacts/contactRows";
 import { toTimestamp } from "../Rules/values/date";
 import { indexById } from "../Utils/arrays";
+import { UserFacingError } from "../Utils/errors";
 
 /**
  * Creates the one writer of the book for a transaction. It only records
@@ -41,6 +42,13 @@ export const createWriter = async ({ clock, createId }, tx) => {
         return updated;
     };
 
+    const createRowGetter = (name, rowsById) => id => {
+        if (!rowsById.has(id)) {
+            throw new UserFacingError(`This ${name} no longer exists.`);
+        }
+        return rowsById.get(id);
+    };
+
     const assignId = owner => (owner.id ? owner : { ...owner, id: createId() });
 
     const assignIdsAndTimestamps = contact => {
@@ -72,6 +80,8 @@ export const createWriter = async ({ clock, createId }, tx) => {
         // Both Maps include this transaction's writes.
         definitionsById,
         groupsById,
+        getDefinition: createRowGetter("field", definitionsById),
+        getGroup: createRowGetter("group", groupsById),
         writeContact,
         writeDefinition: createRowWriter("fieldDefinitions", definitionsById),
         writeGroup: createRowWriter("groups", groupsById),

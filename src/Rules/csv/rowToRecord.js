@@ -45,7 +45,9 @@ const readSlot = (kind, cells) => {
     }
     return partsByIndex.flatMap(({ label, formatted = "", ...columns }) => {
         // Google marks the primary value's label with an asterisk.
-        const labelText = label?.replace(/^\* ?/, "") || cells[0].column.label;
+        const labelText =
+            (label ?? partsByIndex[0].label)?.replace(/^\* ?/, "") ||
+            cells[0].column.label;
         const detail = createDetail(kind, { ...columns, label: labelText });
         if (kind.collection === "addresses") {
             return kind.formatValue(detail) === ""

@@ -158,6 +158,10 @@ export const suggestColumns = async (
     const suggestions = [];
     for (let index = 0; index < table.headers.length; index++) {
         const { column, field } = await describeColumn(table, index);
+        // Kithfolio writes no thousands separator, so its "1.234" is a decimal.
+        if (isOwnExport && column.profile.number.ambiguousText?.includes(".")) {
+            column.profile.number.notation ??= ".";
+        }
         if (column.sample !== undefined) {
             suggestions.push({
                 field,

@@ -1,8 +1,8 @@
 import { foldText } from "../text/fold";
 
 const DIALABLE_PREFIX = /^[\d+()\-./ ]*/;
-const EXTENSION =
-    /^(?:[,;#]|x|p|w|;?ext(?:ension|n)?[.:=]?)[ ,;#*]*\d[\d ,;#*pw-]*$/;
+const DIAL_PAUSE = /^[,;#pw][ ,;#*]*\d[\d ,;#*pw-]*$/;
+const NAMED_EXTENSION = /^[,;( ]*((?:x|ext|extn|extension)[.:=# ]*\d+)\)?$/;
 
 /**
  * Splits `text` into a `number` of digits and "+ ( ) - space", and an
@@ -12,9 +12,16 @@ const EXTENSION =
 export const parsePhone = text => {
     const folded = foldText(text).trim();
     const [dialable] = DIALABLE_PREFIX.exec(folded);
-    const extension = folded.slice(dialable.length);
-    if (!/\d/.test(dialable) || (extension && !EXTENSION.test(extension))) {
+    const rest = folded.slice(dialable.length);
+    const extension =
+        rest === "" || DIAL_PAUSE.test(rest)
+            ? rest
+            : NAMED_EXTENSION.exec(rest)?.[1];
+    if (!/\d/.test(dialable) || extension === undefined) {
         return null;
     }
-    return { number: dialable.replace(/[./]/g, "-").trim(), extension };
+    return {
+        number: dialable.replace(/[./]/g, "-").replace(/\($/, "").trim(),
+        extension,
+    };
 };

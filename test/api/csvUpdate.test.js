@@ -1,0 +1,91 @@
+import { createGroup } from "../../src/Api/groups";
+import { runImport } from "../../src/Api/importRun";
+import {
+    exportText,
+    importFile,
+    listNames,
+    planFileImport,
+    readBook,
+} from "../support/actions";
+import { createTestServices } from "../support/testServices";
+
+const CHANGED_FILE =
+    "Name,Phone,Email,Company,Reply\nANA RUIZ,020 7946 0018,a@example.org,Acme,No";
+
+let services;
+beforeEach(async () => {
+    services = await createTestServices();
+    await importFile(
+        services,
+        "Name,Phone,Reply\nAna Ruiz,+44 20 7946 0018,Yes\nSam,,",
+    );
+});
+
+test("a row with a known name and phone adds details and fills blanks", async () => {
+    expect(await importFile(services, CHANGED_FILE)).toMatchObject({
+        importedCount: 0,
+        updatedCount: 1,
+    });
+    expect((await readBook(services))[0]).toMatchObject({
+        firstName: "Ana",
+        company: "Acme",
+        phones: [{ number: "+44 20 7946 0018" }],
+        emails: [{ address: "a@example.org" }],
+        values: { Reply: "Yes" },
+    });
+});
+
+test("the plan lists the values that differ", async () => {
+    expect(
+        (await planFileImport(services, CHANGED_FILE)).conflicts,
+    ).toMatchObject([
+        {
+            contactName: "Ana Ruiz",
+            label: "Reply",
+            baseText: "Yes",
+            otherText: "No",
+        },
+    ]);
+});
+
+test("a differing value is replaced when the user chooses so", async () => {
+    const plan = await planFileImport(services, CHANGED_FILE);
+    await runImport(services, {
+        plan,
+        replacedKeys: new Set([plan.conflicts[0].key]),
+    });
+    expect((await readBook(services))[0].values.Reply).toBe("No");
+});
+
+test("a value that was kept is offered again by the same file", async () => {
+    await importFile(services, CHANGED_FILE);
+    expect(
+        (await planFileImport(services, CHANGED_FILE)).conflicts,
+    ).toHaveLength(1);
+});
+
+test.each([
+    ["a name without the phone", "Ana Ruiz,555 0143"],
+    ["a phone without the name", "Ben Ota,+44 20 7946 0018"],
+])("%s is someone else", async (name, row) => {
+    expect(
+        (await importFile(services, `Name,Phone\n${row}`)).importedCount,
+    ).toBe(1);
+});
+
+test("new, updated and already imported rows all join the chosen group", async () => {
+    const { id: groupId } = await createGroup(services, "Party");
+    await importFile(
+        services,
+        "Name,Phone\nAna Ruiz,020 7946 0018\nBen,\nSam,",
+        { groupId },
+    );
+    expect(
+        (await readBook(services)).map(contact => contact.groupNames),
+    ).toEqual([["Party"], ["Party"], ["Party"]]);
+});
+
+test("the book's own export adds nothing to it", async () => {
+    await importFile(services, await exportText(services));
+    expect(await listNames(services)).toEqual(["Ana Ruiz", "Sam"]);
+});
