@@ -59,6 +59,8 @@ describe.each([
         "a repeated header",
         CLEAN_FILE.replace("Zoë", "Name,Phone,Renewal,Value\nZoë"),
     ],
+    ["a row of totals", `${CLEAN_FILE}Total,,,962.50`],
+    ["full-width digits", CLEAN_FILE.replace("950.50", "９５０．５０")],
     ["a byte-order mark", `\ufeff${CLEAN_FILE}`],
     ["UTF-16", Buffer.from(`\ufeff${CLEAN_FILE}`, "utf16le")],
 ])("a file with %s", (name, content) => {
@@ -224,6 +226,11 @@ test("a time with no zone is local", async () => {
     expect((await readBook(services))[0].values.Call).toBe(
         "2027-03-01T05:30:00.000Z",
     );
+});
+
+test("a spreadsheet's day number is a date in a Date field", async () => {
+    await importFile(services, "Name,Birthday\nAna,31837");
+    expect((await readBook(services))[0].values.Birthday).toBe("1987-03-01");
 });
 
 test("a two-digit birth year is never in the future", async () => {

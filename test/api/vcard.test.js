@@ -42,6 +42,18 @@ test.each([
         ["N:;;;;", "FN:Acme", "ORG:Acme;"],
         { firstName: "", company: "Acme" },
     ],
+    [
+        "padding after a soft break",
+        "2.1",
+        ["NOTE;QUOTED-PRINTABLE:=C3=  ", "=AB"],
+        { notes: "ë" },
+    ],
+    [
+        "a line break in an omitted property",
+        "4.0",
+        ["X-CUSTOM:one\rtwo", "FN:Ana"],
+        { notes: "" },
+    ],
     ["a folded line", "3.0", ["NOTE:one", "  two"], { notes: "one two" }],
     [
         "escapes and bare commas",

@@ -97,14 +97,12 @@ const WRITING_BUTTONS = [
         "a password",
         "Set password",
         app =>
-            app
-                .press("Options", "Set password")
-                .then(() =>
-                    app.fill({
-                        "New password": "abcd",
-                        "Repeat password": "abcd",
-                    }),
-                ),
+            app.press("Options", "Set password").then(() =>
+                app.fill({
+                    "New password": "abcd",
+                    "Repeat password": "abcd",
+                }),
+            ),
     ],
     [
         "a failed attempt",

@@ -63,7 +63,7 @@ export const profileColumn = async texts => {
             return;
         }
         counts.email += Number(EMAIL_LIKE.test(text));
-        if (/\d/.test(text)) {
+        if (/[\d０-９]/.test(text)) {
             const dateReadings = listDateReadings(text);
             dateTally.add(text, dateReadings);
             numberTally.add(text, listNumberReadings(text));

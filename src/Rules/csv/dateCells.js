@@ -103,5 +103,24 @@ export const listDateReadings = (text, latestYear = 2099) => {
         .filter(({ day }) => isCalendarDay(day));
 };
 
+// Spreadsheets count days from here. Five digits cover 1927 to 2173.
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
+const SECONDS_PER_DAY = 86_400;
+
+/** Reads a date that a spreadsheet saved as a plain number, or returns undefined. */
+export const readSerialDate = text => {
+    if (!SERIAL_NUMBER.test(text)) {
+        return undefined;
+    }
+    const seconds = Math.round(
+        Number(text.replace(",", ".")) * SECONDS_PER_DAY,
+    );
+    const [day, time] = new Date(SERIAL_EPOCH_MS + seconds * 1000)
+        .toISOString()
+        .split(/[T.]/);
+    return { day, time };
+};
+
 export const hasTimeOfDay = ({ time }) =>
     time !== undefined && time !== "00:00:00";

@@ -1,7 +1,7 @@
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { hasKnownYear } from "../values/date";
-import { hasTimeOfDay, listDateReadings } from "./dateCells";
+import { hasTimeOfDay, listDateReadings, readSerialDate } from "./dateCells";
 import { getNotation } from "./destinations";
 import { listNumberReadings } from "./numberCells";
 
@@ -28,7 +28,9 @@ export const readFieldCell = (text, column, currentYear) => {
     }
 
     const latestYear = currentYear + (repeatsYearly ? 0 : MAX_YEARS_AHEAD);
-    const reading = chooseReading(listDateReadings(text, latestYear), column);
+    const reading =
+        chooseReading(listDateReadings(text, latestYear), column) ??
+        readSerialDate(text);
     if (reading && type === "date") {
         return { value: reading.day, isExact: !hasTimeOfDay(reading) };
     }

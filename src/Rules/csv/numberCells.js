@@ -1,7 +1,9 @@
+import { foldText } from "../text/fold";
+
 const CURRENCY_SYMBOL = /[$€£¥₹]/;
 const UNSIGNED_NUMBER_PATTERNS = {
-    ".": /^(\d*|[1-9]\d{0,2}(?:,\d\d)*(?:[, '’]\d{3})+)(?:\.(\d+))?$/,
-    ",": /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
+    ".": /^(\d*|[1-9]\d{0,2}(?:,\d\d)*(?:[, ']\d{3})+)(?:\.(\d+))?$/,
+    ",": /^(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d+))?$/,
 };
 
 export const findCurrencySymbol = text => CURRENCY_SYMBOL.exec(text)?.[0];
@@ -11,11 +13,9 @@ export const findCurrencySymbol = text => CURRENCY_SYMBOL.exec(text)?.[0];
  * `notation` is the decimal mark. "1,234" has two readings.
  */
 export const listNumberReadings = text => {
-    const signedText = text
+    const signedText = foldText(text)
         .replace(CURRENCY_SYMBOL, "")
-        .replace(/\s/g, " ")
         .trim()
-        .replace(/^\u2212/, "-")
         .replace(/^\((.+)\)$/, "-$1");
     const sign = signedText.startsWith("-") ? "-" : "";
     const digits = signedText.slice(sign.length).trim();

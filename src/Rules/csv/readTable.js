@@ -3,6 +3,7 @@ import { UserFacingError } from "../../Utils/errors";
 import { assertContactCount } from "../contacts/contactCount";
 import { isContactDataCell } from "./columnProfile";
 import { recognizeHeader } from "./headers";
+import { listNumberReadings } from "./numberCells";
 import { parseRows } from "./parseRows";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -35,6 +36,17 @@ const findFirstRowIndex = rows => {
     return Math.max(
         0,
         dataIndex >= 0 ? Math.min(dataIndex, wideIndex) : wideIndex,
+    );
+};
+
+const TOTAL_LABEL = /^(?:grand )?(?:totals?|sum):?$/i;
+
+const isTotalRow = ({ cells }) => {
+    const [label, ...figures] = cells.filter(Boolean);
+    return (
+        TOTAL_LABEL.test(label) &&
+        figures.length > 0 &&
+        figures.every(cell => listNumberReadings(cell).length > 0)
     );
 };
 
@@ -76,8 +88,8 @@ const detectDelimiter = async text => {
 };
 
 /**
- * Reads CSV text as { headers, rows, titleRowCount, hasHeader, isHeaderKnown }.
- * The option `hasHeader` overrides the detection of a header row.
+ * Reads CSV text as { headers, rows, titleRowCount, hasTotalRow, hasHeader,
+ * isHeaderKnown }. The option `hasHeader` overrides the detection of a header.
  */
 export const readTable = async (fileText, options, onProgress) => {
     // A byte-order mark can also follow a line break, where files were joined.
@@ -109,6 +121,10 @@ export const readTable = async (fileText, options, onProgress) => {
         cells.length === firstRow.cells.length &&
         cells.every((cell, index) => cell === firstRow.cells[index]);
     const rows = allRows.slice(titleRowCount).filter(row => !isHeaderRow(row));
+    const hasTotalRow = rows.length > 1 && isTotalRow(rows[rows.length - 1]);
+    if (hasTotalRow) {
+        rows.pop();
+    }
 
     const columnCount = rows.reduce(
         (count, row) => Math.max(count, row.cells.length),
@@ -128,6 +144,7 @@ export const readTable = async (fileText, options, onProgress) => {
         headers,
         rows,
         titleRowCount,
+        hasTotalRow,
         hasHeader,
         isHeaderKnown: countKnownHeaders(firstRow) > 0,
     };

@@ -21,8 +21,11 @@ export const ENCODING_OPTIONS = [
     { value: "utf-8", label: "UTF-8" },
 ];
 
+const SIGNATURE_LENGTH = 200;
+
 // Bytes that are not UTF-8 decode as U+FFFD, and unmarked UTF-16 shows as NULs.
-export const isGarbled = text => text.includes("\ufffd") || text.includes("\0");
+export const isGarbled = text =>
+    text.includes("\ufffd") || /\0.\0/.test(text.slice(0, SIGNATURE_LENGTH));
 
 const BINARY_CONTENT = /^%PDF|\0\0\0|^\ufffd{2}.{0,8}\0/;
 const ZIP_SIGNATURE = "PK\u0003\u0004";
@@ -50,7 +53,7 @@ const assertTextFile = start => {
 export const decodeFile = (bytes, chosenEncoding) => {
     const encoding = chosenEncoding ?? "utf-8";
     const text = legacyHookDecode(bytes, encoding);
-    assertTextFile(text.slice(0, 200));
+    assertTextFile(text.slice(0, SIGNATURE_LENGTH));
     const declaredEncoding =
         !chosenEncoding &&
         isVcardText(text) &&

@@ -9,6 +9,7 @@ import { VCARD_DESIGN } from "./design";
 
 // Captures the group, name, parameters and value of a content line.
 const CONTENT_LINE = /^([\w-]+\.)?([\w-]+)(;(?:[^:"]|"[^"]*")*)?:([^]*)$/;
+const SOFT_BREAK = /=[ \t]*(?:\n|$)/g;
 const PROPERTY_START = /^(?:item\d+\.)?[A-Z-]+[;:]/;
 const PARAMETER = /(?:[^;"]|"[^"]*")+/g;
 const QUOTED_PRINTABLE_LINE = /^[^:]*quoted-printable/i;
@@ -38,11 +39,12 @@ const unfoldLines = cardText => {
             lines.push(line);
             isQuotedPrintable = QUOTED_PRINTABLE_LINE.test(line);
         }
-        isSoftBreak = isQuotedPrintable && line.endsWith("=");
+        isSoftBreak = isQuotedPrintable && line.trimEnd().endsWith("=");
     }
     return lines;
 };
 
+// The appended "=" keeps the library from trimming a final space.
 const decodeQuotedPrintable = (value, encoding) =>
     value
         .replace(/[\t\n -~]+/g, asciiRun =>
@@ -98,7 +100,7 @@ const parseValues = (
     const value =
         parameters.encoding === "quoted-printable"
             ? decodeQuotedPrintable(
-                  rawValue.replace(/=$/, ""),
+                  rawValue.replace(SOFT_BREAK, ""),
                   normalizeEncoding(parameters.charset ?? "") ?? fileEncoding,
               )
             : rawValue;
@@ -129,12 +131,12 @@ export const parseCard = (cardText, fileEncoding) => {
         strayLines: [],
         hasEncodedText: false,
     };
-    let isInBinaryValue = false;
+    let isInOmittedValue = false;
     for (const line of unfoldLines(cardText)) {
         const match = CONTENT_LINE.exec(line);
         if (!match) {
-            // vCard 2.1 writers do not always indent the lines of a photo.
-            if (!isInBinaryValue && line.trim() !== "") {
+            // The lines of a photo, for one, are not always indented.
+            if (!isInOmittedValue && line.trim() !== "") {
                 card.strayLines.push(line);
             }
             continue;
@@ -142,8 +144,9 @@ export const parseCard = (cardText, fileEncoding) => {
         const [, group, rawName, parameterText = "", rawValue] = match;
         const name = rawName.toLowerCase();
         const parameters = parseParameters(parameterText);
-        isInBinaryValue = parameters.encoding === "base64";
-        if (Object.hasOwn(VCARD_DESIGN.property, name)) {
+        const isKnown = Object.hasOwn(VCARD_DESIGN.property, name);
+        isInOmittedValue = !isKnown && name !== "version";
+        if (isKnown) {
             const values = parseValues(name, rawValue, parameters, context);
             card.hasEncodedText ||= parameters.encoding === "quoted-printable";
             card.properties.push({
@@ -152,7 +155,7 @@ export const parseCard = (cardText, fileEncoding) => {
                 parameters,
                 values,
             });
-        } else if (rawValue !== "" || isInBinaryValue) {
+        } else if (rawValue !== "" || parameters.encoding === "base64") {
             card.otherNames.push(name);
         }
     }

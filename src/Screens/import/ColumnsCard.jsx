@@ -27,6 +27,7 @@ const ColumnsCard = ({ table, columns, onChangeColumn, onChangeHasHeader }) => {
                 Tap a column to change where it goes.
                 {table.titleRowCount > 0 &&
                     ` ${formatCount(table.titleRowCount, "title row")} above the table will be left out.`}
+                {table.hasTotalRow && " The row of totals will be left out."}
             </ThemedText>
             {!table.isHeaderKnown && (
                 <Checkbox
