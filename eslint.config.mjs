@@ -65,6 +65,10 @@ export default [
         languageOptions: { globals: globals.node },
     },
     {
+        files: ["bench/hermes/**"],
+        languageOptions: { globals: { HermesInternal: "readonly" } },
+    },
+    {
         files: ["test/**"],
         ignores: ["test/browser/**"],
         languageOptions: {

@@ -54,11 +54,13 @@ const startPreview = async () => {
         <Panel onErase={handleErase} />,
     );
     const phone = createRoot(document.getElementById("phone"));
-    const { bookSize } = usePreviewStore.getState();
+    const { bookSize, bookSeed } = usePreviewStore.getState();
     try {
         if (bookSize > 0) {
             phone.render(<p className="notice">Preparing the sample book…</p>);
-            await (await loadSampleBook()).fillEmptyBook(services, bookSize);
+            await (
+                await loadSampleBook()
+            ).fillEmptyBook(services, bookSize, bookSeed);
         }
     } finally {
         phone.render(<App services={services} />);

@@ -7,6 +7,7 @@ export const usePreviewStore = create(() => ({
     deviceCount: Number(parameters.get("device") ?? 40),
     permission: parameters.get("permission") ?? "granted",
     bookSize: Number(parameters.get("book")),
+    bookSeed: Number(parameters.get("seed")) || undefined,
     refusesLinks: parameters.get("links") === "refuse",
     openedLinks: [],
 }));

@@ -40,7 +40,7 @@ const Chip = ({
 export default Chip;
 
 const useStyles = createStylesHook(colors => ({
-    target: { flexShrink: 1 },
+    target: { flexShrink: 1, maxWidth: 288 },
     chip: {
         minHeight: 36,
         justifyContent: "center",

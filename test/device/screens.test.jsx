@@ -11,7 +11,7 @@ import { useDialogStore } from "../../src/stores/dialogStore";
 import { useDraftStore } from "../../src/stores/draftStore";
 import { insertContacts } from "../support/examples";
 import { pressButton, waitUntilIdle } from "../support/screenActions";
-import { createPlatformStandIns } from "../support/testServices";
+import { createPlatformStandIns } from "../support/standIns";
 
 let standIns;
 let services;

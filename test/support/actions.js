@@ -14,6 +14,7 @@ import { readContacts } from "../../src/Api/reader";
 import { pickBackup, restoreBackup } from "../../src/Api/restore";
 import { mapValueOwners } from "../../src/Rules/contacts/contact";
 import { listGroupNames } from "../../src/Rules/groups/groups";
+import { toBytes } from "./standIns";
 
 export const addField = (services, name, overrides) =>
     createDefinition(services, {
@@ -37,7 +38,7 @@ export const importDevice = async (services, records, request) =>
 /** `content` is a string or bytes. */
 export const parseFile = (services, content, readOptions) =>
     parseImportFile(services, {
-        bytes: new Uint8Array(Buffer.from(content)),
+        bytes: toBytes(content),
         ...readOptions,
     });
 
@@ -78,7 +79,7 @@ export const exportText = async (services, request) => {
 
 export const backUpToText = async services => {
     await saveBackup(services, await buildBackup(services));
-    return services.files.savedFiles.at(-1)?.text;
+    return services.files.savedFiles.pop()?.text;
 };
 
 export const restoreFromText = async (services, text) => {

@@ -11,6 +11,7 @@ export const createSqlJsDriver = fileBytes => {
         },
         query: async (sql, params) => runQuery(database, sql, params),
         batch: async statements => runBatch(database, statements),
+        close: () => database.close(),
         exportFile: () => database.export(),
     };
 };

@@ -1,7 +1,11 @@
+import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
+import { createDeviceContacts } from "../../dev/standIns/deviceContacts";
+import { createMemoryStorage } from "./memoryStorage";
+
 // Stand-ins for the services in src/Services/interfaces.js. Properties beyond
 // the interface let a test control and inspect them.
 
-export const createFakeClock = (timestamp = "2027-01-15T10:00:00.000Z") => {
+const createFakeClock = (timestamp = "2027-01-15T10:00:00.000Z") => {
     let currentTime = Date.parse(timestamp);
     return {
         now: () => currentTime,
@@ -11,7 +15,7 @@ export const createFakeClock = (timestamp = "2027-01-15T10:00:00.000Z") => {
     };
 };
 
-export const createRecordingLinks = () => {
+const createRecordingLinks = () => {
     const links = {
         openedUrls: [],
         isRefusing: false,
@@ -26,7 +30,12 @@ export const createRecordingLinks = () => {
     return links;
 };
 
-export const createMemoryFiles = () => {
+export const toBytes = content =>
+    typeof content === "string"
+        ? utf8fromStringLoose(content)
+        : new Uint8Array(content);
+
+const createMemoryFiles = () => {
     const copyFile = ({ name }, mimeType) => ({
         name,
         mimeType,
@@ -41,7 +50,7 @@ export const createMemoryFiles = () => {
         pickedFile: null,
         /** Sets the result of `pick`; `content` is a string or bytes. */
         setPickedFile: (name, content) => {
-            const bytes = new Uint8Array(Buffer.from(content));
+            const bytes = toBytes(content);
             files.pickedFile = { name, size: bytes.length, bytes };
         },
         create: async name => {
@@ -81,7 +90,7 @@ export const createMemoryInstallToken = () => {
     };
 };
 
-export const createFakeAppState = () => {
+const createFakeAppState = () => {
     const listeners = new Set();
     return {
         subscribe: listener => {
@@ -91,3 +100,23 @@ export const createFakeAppState = () => {
         emit: state => listeners.forEach(listener => listener(state)),
     };
 };
+
+/** What an entry point passes to App, with every service a stand-in. */
+export const createPlatformStandIns = overrides => ({
+    storage: createMemoryStorage(),
+    deviceContacts: createDeviceContacts({
+        getRecords: () => [],
+        getPermission: () => "granted",
+    }),
+    links: createRecordingLinks(),
+    files: createMemoryFiles(),
+    installToken: createMemoryInstallToken(),
+    clock: createFakeClock(),
+    random: {
+        getBytes: byteCount =>
+            new Uint8Array(byteCount).map(() => Math.random() * 256),
+    },
+    appState: createFakeAppState(),
+    datePicker: { DateScroller: () => null },
+    ...overrides,
+});

@@ -1,5 +1,5 @@
 import { isExists } from "date-fns/isExists";
-import { replaceYear, toCalendarDay } from "../values/date";
+import { replaceYear, toLocalTimestamp } from "../values/date";
 
 const getYear = day => Number(day.slice(0, 4));
 
@@ -10,7 +10,7 @@ const getAnniversary = (day, year) =>
 
 /** The local calendar day of a stored Date or Date/Time value. */
 export const getLocalDay = (definition, value) =>
-    definition.type === "date" ? value : toCalendarDay(new Date(value));
+    definition.type === "date" ? value : toLocalTimestamp(value).split("T")[0];
 
 /**
  * The value's first occurrence on or after `today` as `next`, and its last one

@@ -31,10 +31,15 @@ const parsePhoneDetail = detail => {
     return { value: { ...detail, label, number: phone.number } };
 };
 
+const joinPair = (left, separator, right) =>
+    left && right ? left + separator + right : left || right;
+
 const formatAddress = ({ street, city, region, postalCode, country }) =>
-    [...street.split("\n"), city, `${region} ${postalCode}`.trim(), country]
-        .filter(Boolean)
-        .join(", ");
+    joinPair(
+        joinPair(street.replaceAll("\n", ", "), ", ", city),
+        ", ",
+        joinPair(joinPair(region, " ", postalCode), ", ", country),
+    );
 
 export const LABEL_COLUMN = { name: "label", label: "Label" };
 

@@ -4,7 +4,12 @@ import { extractDigits } from "../text/digits";
 // an invisible tab where the cell would become a number or a date, and an
 // apostrophe where it would become a formula.
 
-const NEEDS_QUOTES = /[",;\t\r\n]/;
+// Anchored, because Hermes runs an anchored loop much faster than a search.
+const NEEDS_NO_QUOTES = /^[^",;\t\r\n]*$/;
+// Shortcuts: one test settles each of the two most common kinds of cell.
+const INTERNATIONAL_PHONE_NUMBER = /^\+\d[\d() -]*$/;
+const PLAIN_TEXT =
+    /^(?![TtFf]...?[Ee]$)[A-Za-z\u00c0-\ud7ff][^",;\t\r\n]*[A-Za-z\u00c0-\ud7ff]$/;
 const FORMULA_OR_GUARD_START = /^(?:[\t\r\n']| *[=+\-@＝＋－＠])/;
 
 const MONTH = "(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
@@ -27,7 +32,7 @@ const LEADING_ZERO_OR_LONG_INTEGER = /^-?(?:0\d|\d{12})/;
 const SPREADSHEET_PRECISION = 15;
 
 const quoteCell = text =>
-    NEEDS_QUOTES.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
+    NEEDS_NO_QUOTES.test(text) ? text : `"${text.replaceAll('"', '""')}"`;
 
 const addGuard = text => {
     if (CONVERTIBLE_TEXT.test(text)) {
@@ -45,12 +50,20 @@ export const removeGuard = cell =>
         ? cell.slice(1)
         : cell;
 
-export const encodeTextCell = text => quoteCell(addGuard(text));
+export const encodeTextCell = text => {
+    if (text[0] === "+" && INTERNATIONAL_PHONE_NUMBER.test(text)) {
+        return `"\t${text}"`;
+    }
+    return text === "" || PLAIN_TEXT.test(text)
+        ? text
+        : quoteCell(addGuard(text));
+};
 
 /** A Number field stays a number, unless a spreadsheet would drop digits. */
 export const encodeNumberCell = number =>
     LEADING_ZERO_OR_LONG_INTEGER.test(number) ||
-    extractDigits(number).length > SPREADSHEET_PRECISION
+    (number.length > SPREADSHEET_PRECISION &&
+        extractDigits(number).length > SPREADSHEET_PRECISION)
         ? quoteCell(`\t${number}`)
         : number;
 

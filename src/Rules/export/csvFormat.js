@@ -1,9 +1,8 @@
-import { formatISO } from "date-fns/formatISO";
 import { getDisplayName, NAME_COLUMNS } from "../contacts/contact";
 import { encodeNumberCell, encodeTextCell, joinRow } from "../csv/cells";
 import { FIELD_TARGET_NAMES, filterByTarget } from "../fields/fieldTypes";
 import { listGroupNames } from "../groups/groups";
-import { hasKnownYear, toPortableDay } from "../values/date";
+import { hasKnownYear, toLocalTimestamp, toPortableDay } from "../values/date";
 import { EXPORTED_KINDS } from "./scopes";
 
 const BYTE_ORDER_MARK = "\ufeff";
@@ -32,9 +31,12 @@ const getFieldHeader = ({ target, name }, rowTarget, fixedHeaders) =>
         ? `${FIELD_TARGET_NAMES[target]}: ${name}`
         : name;
 
-const formatFieldValue = (type, value = "") => {
-    if (type === "datetime" && value !== "") {
-        return formatISO(new Date(value));
+export const formatFieldValue = (type, value) => {
+    if (value === undefined) {
+        return "";
+    }
+    if (type === "datetime") {
+        return toLocalTimestamp(value);
     }
     return type === "date" ? toPortableDay(value) : value;
 };
@@ -53,15 +55,16 @@ const encodeFieldCell = (type, value) => {
 
 // Empty slots stay, so that each value lines up with its detail.
 const encodeJoinedFieldCell = ({ id, type }, details) => {
-    if (details.length === 1) {
-        return encodeFieldCell(type, details[0].values[id]);
+    if (details.length <= 1) {
+        return encodeFieldCell(type, details[0]?.values[id]);
+    }
+    if (!details.some(detail => id in detail.values)) {
+        return "";
     }
     const texts = details.map(detail =>
         formatFieldValue(type, detail.values[id]),
     );
-    return texts.some(Boolean)
-        ? encodeTextCell(texts.join(VALUE_SEPARATOR))
-        : "";
+    return encodeTextCell(texts.join(VALUE_SEPARATOR));
 };
 
 const createFieldEncoder = definition => {
@@ -74,10 +77,36 @@ const createFieldEncoder = definition => {
               encodeFieldCell(definition.type, contact.values[definition.id]);
 };
 
-const createDetailsEncoder = kind => contact =>
-    encodeTextCell(
-        contact[kind.collection].map(kind.formatValue).join(VALUE_SEPARATOR),
-    );
+const createDetailsEncoder =
+    ({ collection, formatValue }) =>
+    contact => {
+        const details = contact[collection];
+        if (details.length === 0) {
+            return "";
+        }
+        let text = formatValue(details[0]);
+        for (let index = 1; index < details.length; index++) {
+            text += VALUE_SEPARATOR + formatValue(details[index]);
+        }
+        return encodeTextCell(text);
+    };
+
+/** Many contacts share one set of groups, so each set is encoded once. */
+const createGroupsEncoder = groups => {
+    const cellsByGroupIds = new Map();
+    return contact => {
+        const key = contact.groupIds.join();
+        if (!cellsByGroupIds.has(key)) {
+            cellsByGroupIds.set(
+                key,
+                encodeTextCell(
+                    listGroupNames(contact, groups).join(VALUE_SEPARATOR),
+                ),
+            );
+        }
+        return cellsByGroupIds.get(key);
+    };
+};
 
 const buildHeaderRow = headers =>
     BYTE_ORDER_MARK + joinRow(headers.map(encodeTextCell));

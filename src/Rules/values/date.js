@@ -34,8 +34,10 @@ export const toCalendarDay = date =>
 export const addCalendarDays = (day, dayCount) =>
     toCalendarDay(addDays(parseCalendarDay(day), dayCount));
 
+/** A day that does not exist is invalid or rolls over, in UTC as in any zone. */
 export const isCalendarDay = text =>
-    /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseCalendarDay(text));
+    /^\d{4}-\d\d-\d\d$/.test(text) &&
+    Boolean(new Date(text).toJSON()?.startsWith(text));
 
 export const isInstant = text =>
     /^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(text) && isValid(parseISO(text));
@@ -57,3 +59,15 @@ export const toTimestamp = epochMilliseconds =>
 
 /** The stored form of a picked Date/Time; the scroller has no seconds. */
 export const toMinuteInstant = date => startOfMinute(date).toISOString();
+
+/**
+ * "2027-03-01T14:30:00-08:00". Unlike date-fns' formatISO, this looks up the
+ * time zone once rather than seven times, and Hermes is slow at each lookup.
+ */
+export const toLocalTimestamp = instant => {
+    const date = new Date(instant);
+    const offsetMs = -date.getTimezoneOffset() * 60_000;
+    const localTime = toTimestamp(date.getTime() + offsetMs).slice(0, 19);
+    const offset = toTimestamp(Math.abs(offsetMs)).slice(11, 16);
+    return `${localTime}${offsetMs < 0 ? "-" : "+"}${offset}`;
+};

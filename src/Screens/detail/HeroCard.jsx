@@ -16,13 +16,32 @@ import {
 } from "../../Rules/contacts/contact";
 import { listGroupNames } from "../../Rules/groups/groups";
 
+const MAX_LENGTH_BESIDE_AVATAR = 28;
+
 const HeroCard = ({ contact }) => {
     const { data: groups = [] } = useGroups();
     const setFavorite = useSetFavorite();
     const styles = useStyles();
     const { isFavorite } = contact;
     const initials = getInitials(contact);
+    const displayName = getDisplayName(contact);
     const company = getDisplayCompany(contact);
+    const fitsBesideAvatar =
+        Math.max(displayName.length, company.length) <=
+        MAX_LENGTH_BESIDE_AVATAR;
+
+    const names = (
+        <Column>
+            <ThemedText role="heading" variant="heading" selectable>
+                {displayName}
+            </ThemedText>
+            {company !== "" && (
+                <ThemedText variant="small" color="muted" selectable>
+                    {company}
+                </ThemedText>
+            )}
+        </Column>
+    );
 
     return (
         <Card style={ELEVATION.hero}>
@@ -40,16 +59,7 @@ const HeroCard = ({ contact }) => {
                         </ThemedText>
                     )}
                 </View>
-                <Column isFlexible>
-                    <ThemedText role="heading" variant="heading" selectable>
-                        {getDisplayName(contact)}
-                    </ThemedText>
-                    {company !== "" && (
-                        <ThemedText variant="small" color="muted" selectable>
-                            {company}
-                        </ThemedText>
-                    )}
-                </Column>
+                <Column isFlexible>{fitsBesideAvatar && names}</Column>
                 <IconButton
                     label={
                         isFavorite
@@ -67,6 +77,7 @@ const HeroCard = ({ contact }) => {
                     }
                 />
             </Row>
+            {!fitsBesideAvatar && names}
             {contact.groupIds.length > 0 && (
                 <Row wraps>
                     {listGroupNames(contact, groups).map(name => (

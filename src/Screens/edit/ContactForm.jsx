@@ -70,9 +70,6 @@ const ContactForm = ({ contactId, storedContact }) => {
                     <Card title="Name" icon="user">
                         <ColumnInputs columns={NAME_COLUMNS} {...inputProps} />
                     </Card>
-                    <Card title="Custom fields" icon="tag">
-                        <CustomFieldInputs target="contact" {...inputProps} />
-                    </Card>
                     {DETAIL_KINDS.map(kind => (
                         <DetailsCard
                             key={kind.collection}
@@ -88,6 +85,9 @@ const ContactForm = ({ contactId, storedContact }) => {
                             }
                         />
                     ))}
+                    <Card title="Custom fields" icon="tag">
+                        <CustomFieldInputs target="contact" {...inputProps} />
+                    </Card>
                     <GroupsCard contact={draft} onChange={setDraft} />
                     <Card>
                         <ColumnInputs
