@@ -11,6 +11,7 @@ import {
 } from "../Rules/import/fileText";
 import { createVcardSource, isVcardText } from "../Rules/vcard/vcardSource";
 import { UserFacingError } from "../Utils/errors";
+import { yieldToEventLoop } from "../Utils/scheduling";
 import { listDefinitions } from "./fields";
 import { reconcileInstallation } from "./installation";
 
@@ -60,6 +61,7 @@ export const parseImportFile = async (
     onProgress,
 ) => {
     const { text, encoding } = decodeFile(bytes, chosenEncoding);
+    await yieldToEventLoop();
     const textInfo = {
         isGarbled: isGarbled(text),
         encodingSample: findEncodingSample(text),

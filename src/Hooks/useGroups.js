@@ -28,7 +28,7 @@ export const useMemberIds = groupId =>
  * or null ("All") if that group no longer exists.
  */
 export const useGroupOptions = groupId => {
-    const { data: groups = [] } = useGroups();
+    const { data: groups = [], isSuccess } = useGroups();
     const favorites = useBookQuery(queryKeys.hasFavorites(), hasFavorites);
     const options = [
         { value: null, label: ALL_CONTACTS_NAME },
@@ -38,7 +38,11 @@ export const useGroupOptions = groupId => {
         ...groups.map(group => ({ value: group.id, label: group.name })),
     ];
     const exists = options.some(option => option.value === groupId);
-    return { options, value: exists ? groupId : null };
+    return {
+        options,
+        value: exists ? groupId : null,
+        isDeleted: !exists && isSuccess && favorites.isSuccess,
+    };
 };
 
 /** Creates the group, or renames it if it has an `id`. */

@@ -9,12 +9,20 @@ export const createTaskQueue = () => {
     };
 };
 
-/** Lets rendering and input run between two slices of a long computation. */
-export const yieldToEventLoop = () =>
-    new Promise(resolve => setTimeout(resolve, 0));
-
 const SLICE_DURATION_MS = 30;
 const ITEMS_PER_TIME_CHECK = 32;
+
+// Shared by all loops, so that many short ones in a row also make one slice.
+let sliceStartTime = 0;
+
+/** Lets rendering and input run between two slices of a long computation. */
+export const yieldToEventLoop = async () => {
+    await new Promise(resolve => setTimeout(resolve, 0));
+    sliceStartTime = Date.now();
+};
+
+const isSliceOver = () =>
+    Math.abs(Date.now() - sliceStartTime) > SLICE_DURATION_MS;
 
 /**
  * Calls `callback(item, index)` for each item, yielding between time slices.
@@ -23,11 +31,10 @@ const ITEMS_PER_TIME_CHECK = 32;
 export const forEachInSlices = async (items, callback, onProgress) => {
     let index = 0;
     const runSlice = () => {
-        const deadline = Date.now() + SLICE_DURATION_MS;
         while (index < items.length) {
             callback(items[index], index);
             index++;
-            if (index % ITEMS_PER_TIME_CHECK === 0 && Date.now() > deadline) {
+            if (index % ITEMS_PER_TIME_CHECK === 0 && isSliceOver()) {
                 return;
             }
         }

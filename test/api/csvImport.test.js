@@ -215,6 +215,11 @@ test("a column can be sent nowhere", async () => {
     expect(await listDefinitions(services)).toEqual([]);
 });
 
+test("a later text column is not taken for the missing names", async () => {
+    await importFile(services, "Email,Reply\na@example.org,Yes");
+    expect(await listNames(services)).toEqual(["a@example.org"]);
+});
+
 test("a file with no header keeps its first row", async () => {
     await importFile(services, "Ana Ruiz,a@example.org\nBen Ota,b@example.org");
     expect(await listNames(services)).toEqual(["Ana Ruiz", "Ben Ota"]);

@@ -100,6 +100,19 @@ test.describe("a contact", () => {
         await expectNames(app, ["Ana Ruiz"]);
     });
 
+    test("starred again does not bring the Favourites filter back", async ({
+        app,
+    }) => {
+        await app.press("Add to favourites", "Back");
+        await app.choose("Favourites");
+        await app.openContact("Ana");
+        await app.press("Remove from favourites", "Back");
+        await expectNames(app, FIVE_NAMES);
+        await app.openContact("Ana");
+        await app.press("Add to favourites", "Back");
+        await expect(app.getByRole("radio", "Favourites")).not.toBeChecked();
+    });
+
     test("is shared without its groups", async ({ app }) => {
         const { text } = await app.pressForDownload("Share");
         expect(text).toContain("EMAIL:ana@example.org");

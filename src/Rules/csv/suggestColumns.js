@@ -107,13 +107,15 @@ const createFieldAllocator = (definitions, createId) => {
     };
 };
 
-/** Without a name column, the first text column most likely holds the names. */
-const ensureNameColumn = columns => {
+/** Without a name column, a leading text column most likely holds the names. */
+const ensureNameColumn = ({ isHeaderKnown }, columns) => {
     const nameColumn = columns.some(({ part }) => NAME_PARTS.includes(part))
         ? undefined
         : columns.find(
-              ({ definition }) =>
-                  definition?.isNew && definition.type === "none",
+              ({ index, definition }) =>
+                  definition?.isNew &&
+                  definition.type === "none" &&
+                  (index === 0 || !isHeaderKnown),
           );
     return columns.map(column =>
         column === nameColumn ? sendToPart(column, "fullName") : column,
@@ -171,6 +173,7 @@ export const suggestColumns = async (
         onProgress?.((index + 1) / table.headers.length);
     }
     return ensureNameColumn(
+        table,
         suggestions.map(({ field, column }) => ({
             ...column,
             newDefinition:

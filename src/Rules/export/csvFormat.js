@@ -121,10 +121,7 @@ const createAllDataFormatter = ({ definitions, groups }) => {
         ...definitions.map(createFieldEncoder),
         ...EXPORTED_KINDS.map(createDetailsEncoder),
         contact => encodeTextCell(contact.notes),
-        contact =>
-            encodeTextCell(
-                listGroupNames(contact, groups).join(VALUE_SEPARATOR),
-            ),
+        createGroupsEncoder(groups),
     ];
     return {
         header: buildHeaderRow([

@@ -2,14 +2,25 @@ import { isNarrowingOf, parseQuery } from "./query";
 import { PHONE_SEPARATOR } from "./summary";
 
 const hasPhoneDigits = (searchText, digits) =>
+    searchText.includes(digits) &&
     searchText.includes(digits, searchText.lastIndexOf(PHONE_SEPARATOR));
 
-const selectMatches = (entries, { words, phoneDigits }) => {
-    if (phoneDigits !== "") {
+const hasAllWords = (searchText, words) =>
+    words.every(word => searchText.includes(word));
+
+const selectMatches = (entries, query) => {
+    const { phoneDigits } = query;
+    // The longest word rejects the most entries.
+    const words = [...query.words].sort(
+        (left, right) => right.length - left.length,
+    );
+    const isBareDigits = words.length === 1 && words[0] === phoneDigits;
+    if (phoneDigits !== "" && !isBareDigits) {
         return entries.filter(
             ({ searchText }) =>
                 hasPhoneDigits(searchText, phoneDigits) ||
-                words.every(word => searchText.includes(word)),
+                (searchText.includes(words[0]) &&
+                    hasAllWords(searchText, words)),
         );
     }
     let matches = entries;

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useEffect } from "react";
 import Chip from "../../Components/Chip";
 import ChipScroller from "../../Components/ChipScroller";
 import GroupChips from "../../Components/GroupChips";
@@ -15,10 +15,17 @@ import { useListStore } from "../../stores/listStore";
 
 /** The group chips, then one removable chip per condition and for the sort. */
 const CriteriaChips = () => {
-    const { groupId, conditions, sort } = useListCriteria();
+    const { conditions, sort } = useListCriteria();
     const { selectGroup, removeCondition, setSort } = useListStore.getState();
     const { data: definitions = [] } = useDefinitions();
-    const groupOptions = useGroupOptions(groupId);
+    const groupOptions = useGroupOptions(useListStore(state => state.groupId));
+
+    // Otherwise the next favorite would bring back a filter that had vanished.
+    useEffect(() => {
+        if (groupOptions.isDeleted) {
+            selectGroup(null);
+        }
+    }, [groupOptions.isDeleted, selectGroup]);
 
     const chips = conditions.map(condition => ({
         text: describeCondition(
