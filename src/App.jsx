@@ -5,6 +5,7 @@ import {
     SafeAreaProvider,
 } from "react-native-safe-area-context";
 import { createAppServices } from "./Api/appServices";
+import { ColorsContext, useSystemColors } from "./Config/theme";
 import { createQueryClient } from "./Hooks/queryClient";
 import { ServicesContext } from "./Hooks/useServices";
 import Root from "./Routes/Root";
@@ -27,12 +28,15 @@ const getAppInstance = platformServices => {
 /** `services` is described in Services/interfaces.js. */
 const App = ({ services: platformServices }) => {
     const { services, queryClient } = getAppInstance(platformServices);
+    const colors = useSystemColors();
     return (
         <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                     <StatusBar barStyle="light-content" />
-                    <Root />
+                    <ColorsContext value={colors}>
+                        <Root />
+                    </ColorsContext>
                 </SafeAreaProvider>
             </QueryClientProvider>
         </ServicesContext>

@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 
 const LIGHT_COLORS = {
@@ -89,7 +90,12 @@ export const TEXT_STYLES = StyleSheet.create({
     },
 });
 
-export const useColors = () =>
+/** App provides this once, so that the whole tree changes scheme together. */
+export const ColorsContext = createContext(LIGHT_COLORS);
+
+export const useColors = () => useContext(ColorsContext);
+
+export const useSystemColors = () =>
     useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
 
 /** Returns a hook that gives the stylesheet for the current color scheme. */

@@ -65,3 +65,24 @@ for (const colorScheme of ["light", "dark"]) {
         }
     });
 }
+
+test("a change of the system's color scheme reaches the whole screen", async ({
+    app,
+    page,
+}) => {
+    const listColors = () =>
+        page
+            .locator("#phone *")
+            .evaluateAll(elements =>
+                elements
+                    .map(element => getComputedStyle(element))
+                    .map(style => style.color + style.backgroundColor),
+            );
+    await page.emulateMedia({ colorScheme: "dark" });
+    await app.open();
+    const darkColors = await listColors();
+    await page.emulateMedia({ colorScheme: "light" });
+    await app.open();
+    await page.emulateMedia({ colorScheme: "dark" });
+    await expect.poll(listColors).toEqual(darkColors);
+});

@@ -41,7 +41,7 @@ const foldCharacter = character => {
     return folded;
 };
 
-/** Removes differences of case, accent and typography: "Weiß’" => "weiss'". */
+/** Removes differences of case, accent and punctuation: "Weiß’" => "weiss'". */
 export const foldText = text =>
     NON_ASCII_CHARACTER.test(text)
         ? text.replace(FOLDABLE_CHARACTERS, foldCharacter)
