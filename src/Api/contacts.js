@@ -1,5 +1,11 @@
-import { setFieldValue } from "../Rules/contacts/contact";
+import {
+    createContact,
+    listValueOwners,
+    mapValueOwners,
+    setFieldValue,
+} from "../Rules/contacts/contact";
 import { listDeviceContactIds } from "../Rules/contacts/deviceKeys";
+import { rebaseDraft } from "../Rules/contacts/rebaseDraft";
 import {
     parseFieldValue,
     validateContact,
@@ -10,27 +16,39 @@ import { getValueOrThrow } from "../Utils/errors";
 import { commitChange } from "./changes";
 import { readAllRows, readContact, readContactPages } from "./reader";
 
-/** Saves the edit form's `draft`. Resolves with { contact } or { errors }. */
-export const saveContact = (services, { draft, decimalSeparator }) =>
+/** A detail id that the contact does not own now may belong to another one. */
+const clearForeignIds = (contact, storedContact) => {
+    const ownIds = listValueOwners(
+        storedContact ?? createContact({ id: contact.id }),
+    ).map(owner => owner.id);
+    return mapValueOwners(contact, owner =>
+        ownIds.includes(owner.id) ? owner : { ...owner, id: null },
+    );
+};
+
+/**
+ * Saves the edits that turned the form's `original` into `draft`.
+ * Resolves with { contact } or { errors }.
+ */
+export const saveContact = (services, { original, draft, decimalSeparator }) =>
     commitChange(services, async (tx, writer) => {
         const storedContact = await readContact(tx, draft.id);
-        const { contact, errors } = validateContact(draft, {
+        const editedContact = storedContact
+            ? rebaseDraft(original ?? storedContact, draft, storedContact)
+            : { ...draft, deviceContactId: null, importKeys: [] };
+        const { contact, errors } = validateContact(editedContact, {
             definitions: [...writer.definitionsById.values()],
             storedContact,
             decimalSeparator,
         });
-        if (errors) {
-            return { errors };
-        }
-        return {
-            // The form does not edit these, and they can change while it is open.
-            contact: writer.writeContact(storedContact, {
-                ...contact,
-                isFavorite: storedContact?.isFavorite ?? false,
-                deviceContactId: storedContact?.deviceContactId ?? null,
-                importKeys: storedContact?.importKeys ?? [],
-            }),
-        };
+        return errors
+            ? { errors }
+            : {
+                  contact: writer.writeContact(
+                      storedContact,
+                      clearForeignIds(contact, storedContact),
+                  ),
+              };
     });
 
 export const setFavorite = (services, { contactId, isFavorite }) =>

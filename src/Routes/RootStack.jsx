@@ -47,7 +47,7 @@ const UNLOCKED_ROUTES = {
 const LOCKED_ROUTES = { Lock: LockScreen };
 
 // The iOS back swipe would start leaving before these screens can ask.
-const GUARDED_ROUTE_NAMES = ["ContactEdit", "MemberPicker"];
+const GUARDED_ROUTE_NAMES = ["ContactEdit", "MemberPicker", "Restore"];
 
 const getScreenOptions = ({ route }) => ({
     headerShown: false,

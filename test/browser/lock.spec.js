@@ -47,6 +47,17 @@ test("an edit is resumed as typed after the lock", async ({ app }) => {
     await expect(app.getInput("Phone number")).toHaveValue("half typed");
 });
 
+test("the member picker's ticks are resumed after the lock", async ({
+    app,
+}) => {
+    await app.press("Groups", /^Party,/);
+    await app.openContact("Eli");
+    await app.simulateBackground(61_000);
+    await app.enterPassword(PASSWORD);
+    await app.press("Resume editing");
+    await expect(app.getByRole("checkbox", /^Eli/)).toBeChecked();
+});
+
 test("an import carries on behind the lock", async ({ app }) => {
     await app.press("Options", "Import", "Import");
     await app.simulateBackground(61_000);

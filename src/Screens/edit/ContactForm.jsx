@@ -23,7 +23,7 @@ const ContactForm = ({ contactId, storedContact }) => {
         setDraft,
         isLeaving,
         leaveScreen,
-        isNew,
+        original,
         createEmptyDetail,
     } = useContactDraft(contactId, storedContact);
     const formErrors = useFormErrors();
@@ -35,7 +35,7 @@ const ContactForm = ({ contactId, storedContact }) => {
 
     const handleSave = () =>
         saveContact.run(
-            { draft, decimalSeparator: getDecimalSeparator() },
+            { original, draft, decimalSeparator: getDecimalSeparator() },
             ({ errors }) =>
                 errors
                     ? formErrors.showErrors(errors)
@@ -44,7 +44,7 @@ const ContactForm = ({ contactId, storedContact }) => {
 
     return (
         <ScreenFrame
-            title={isNew ? "New contact" : "Edit contact"}
+            title={original.createdAt === null ? "New contact" : "Edit contact"}
             footer={
                 <ButtonPair>
                     <Button

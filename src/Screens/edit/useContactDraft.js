@@ -1,48 +1,47 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { useServices } from "../../Hooks/useServices";
-import { createContact, createDetail } from "../../Rules/contacts/contact";
+import {
+    createContact,
+    createDetail,
+    getDisplayName,
+} from "../../Rules/contacts/contact";
 import { PHONE_KIND } from "../../Rules/contacts/detailKinds";
-import { setSuspendedDraft, useDraftStore } from "../../stores/draftStore";
+import { getSuspendedState } from "../../stores/draftStore";
 
-/**
- * The contact being edited. If the form unmounts with changes that were neither
- * saved nor discarded, as the lock makes it do, the list offers to resume them.
- */
+/** The contact as the form opened with it, and as it is edited. */
 export const useContactDraft = (contactId, storedContact) => {
     const { createId } = useServices();
     const createEmptyDetail = kind =>
         createDetail(kind, { id: createId(), label: kind.suggestedLabels[0] });
 
-    const [original] = useState(
-        () =>
+    const createInitialState = () => {
+        const original =
             storedContact ??
             createContact({
-                id: contactId ?? createId(),
+                id: createId(),
                 phones: [createEmptyDetail(PHONE_KIND)],
-            }),
+            });
+        return { original, draft: original };
+    };
+    const [state, setState] = useState(
+        () => getSuspendedState(contactId) ?? createInitialState(),
     );
-    const [draft, setDraft] = useState(
-        () => useDraftStore.getState().suspendedDrafts[original.id] ?? original,
-    );
-    const hasChanges = JSON.stringify(draft) !== JSON.stringify(original);
-    const discardGuard = useDiscardGuard(hasChanges);
+    const { original, draft } = state;
 
-    const unsavedDraft = useRef(null);
-    useEffect(() => {
-        unsavedDraft.current =
-            hasChanges && !discardGuard.isLeaving ? draft : null;
-    });
-    useEffect(() => {
-        setSuspendedDraft(original.id, null);
-        return () => setSuspendedDraft(original.id, unsavedDraft.current);
-    }, [original.id]);
+    const unsavedDraft = {
+        title: getDisplayName(draft) || "a new contact",
+        routeName: "ContactEdit",
+        routeParams: { contactId: draft.id },
+        state,
+    };
+    const hasChanges = JSON.stringify(draft) !== JSON.stringify(original);
 
     return {
+        ...useDiscardGuard(draft.id, hasChanges ? unsavedDraft : null),
+        original,
         draft,
-        setDraft,
-        ...discardGuard,
-        isNew: original.createdAt === null,
+        setDraft: updatedDraft => setState({ original, draft: updatedDraft }),
         createEmptyDetail,
     };
 };

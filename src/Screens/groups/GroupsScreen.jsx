@@ -16,6 +16,7 @@ import {
 } from "../../Hooks/useGroups";
 import { formatCount } from "../../Rules/text/format";
 import { askToDelete } from "../../stores/dialogStore";
+import { setSuspendedDraft } from "../../stores/draftStore";
 import GroupDialog from "../common/GroupDialog";
 
 const GroupsScreen = ({ navigation }) => {
@@ -33,7 +34,7 @@ const GroupsScreen = ({ navigation }) => {
                 "Its contacts stay in your address book.",
             )
         ) {
-            deleteGroup.run(id);
+            deleteGroup.run(id, () => setSuspendedDraft(id, null));
         }
     };
 

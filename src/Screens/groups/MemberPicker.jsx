@@ -13,10 +13,12 @@ import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { useUpdateMembers } from "../../Hooks/useGroups";
 import { useSelection } from "../../Hooks/useSelection";
 import { formatInteger } from "../../Rules/text/format";
+import { getSuspendedState } from "../../stores/draftStore";
 
 const MemberPicker = ({ group, memberIds: currentMemberIds, entries }) => {
     const navigation = useNavigation();
-    const [memberIds] = useState(currentMemberIds);
+    const suspendedState = getSuspendedState(group.id);
+    const [memberIds] = useState(suspendedState?.memberIds ?? currentMemberIds);
     const [filterText, setFilterText] = useState("");
     const matches = useFilteredEntries(entries, filterText);
     // Only the toggled contacts are tracked, so a tap costs the same in any group.
@@ -24,8 +26,17 @@ const MemberPicker = ({ group, memberIds: currentMemberIds, entries }) => {
         selectedIds: toggledIds,
         setSelectedIds,
         toggleId,
-    } = useSelection(new Set());
-    const { isLeaving, leaveScreen } = useDiscardGuard(toggledIds.size > 0);
+    } = useSelection(suspendedState?.toggledIds ?? new Set());
+    const unsavedDraft = {
+        title: group.name,
+        routeName: "MemberPicker",
+        routeParams: { groupId: group.id },
+        state: { memberIds, toggledIds },
+    };
+    const { isLeaving, leaveScreen } = useDiscardGuard(
+        group.id,
+        toggledIds.size > 0 ? unsavedDraft : null,
+    );
     const updateMembers = useUpdateMembers();
 
     const { addedIds, removedIds } = useMemo(

@@ -9,7 +9,6 @@ import {
     useBackupStatus,
     useDismissBackupReminder,
 } from "../../Hooks/useBackup";
-import { getDisplayName } from "../../Rules/contacts/contact";
 import { askToDiscard } from "../../stores/dialogStore";
 import { setSuspendedDraft, useDraftStore } from "../../stores/draftStore";
 import {
@@ -33,20 +32,20 @@ const SuspendedDraftBanners = () => {
     const { navigate } = useNavigation();
     const suspendedDrafts = useDraftStore(state => state.suspendedDrafts);
 
-    const handleDismiss = async contactId => {
+    const handleDismiss = async id => {
         if (await askToDiscard()) {
-            setSuspendedDraft(contactId, null);
+            setSuspendedDraft(id, null);
         }
     };
 
-    return Object.values(suspendedDrafts).map(draft => (
+    return Object.entries(suspendedDrafts).map(([id, draft]) => (
         <ListBanner
-            key={draft.id}
-            message={`Your changes to ${getDisplayName(draft) || "a new contact"} are not saved yet.`}
+            key={id}
+            message={`Your changes to ${draft.title} are not saved yet.`}
             actionLabel="Resume editing"
             dismissLabel="Discard changes"
-            onAction={() => navigate("ContactEdit", { contactId: draft.id })}
-            onDismiss={() => handleDismiss(draft.id)}
+            onAction={() => navigate(draft.routeName, draft.routeParams)}
+            onDismiss={() => handleDismiss(id)}
         />
     ));
 };

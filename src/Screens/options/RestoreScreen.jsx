@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
@@ -13,6 +14,7 @@ import { useDefinitions } from "../../Hooks/useFields";
 import { useGroups } from "../../Hooks/useGroups";
 import { formatCount } from "../../Rules/text/format";
 import { formatInstant } from "../../Rules/values/date";
+import { showNotice } from "../../stores/dialogStore";
 import FilePrompt from "../common/FilePrompt";
 
 const describeCounts = ({ contact, group, field }) =>
@@ -49,6 +51,11 @@ const RestoreScreen = ({ navigation }) => {
     const pickBackup = usePickBackup();
     const restore = useRestoreBackup();
     const isReviewing = backup !== null && !restore.isPending && !isRestored;
+
+    // The book behind this screen is about to be replaced.
+    usePreventRemove(restore.isPending, () =>
+        showNotice("Restore in progress", "Wait for it to finish."),
+    );
 
     const handleRestore = () => restore.run(backup, () => setIsRestored(true));
 
