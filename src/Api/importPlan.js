@@ -1,20 +1,13 @@
-import { getDisplayName } from "../Rules/contacts/contact";
-import { createContactMatcher, getMatchName } from "../Rules/import/matching";
-import { getConflictKey, MATCH_MODES } from "../Rules/import/matchModes";
+import { createContact } from "../Rules/contacts/contact";
 import { readSource } from "../Rules/import/readSource";
 import { indexById, splitIntoChunks } from "../Utils/arrays";
-import { getUserMessage } from "../Utils/errors";
-import {
-    filterInSlices,
-    forEachInSlices,
-    mapInSlices,
-} from "../Utils/scheduling";
-import { listDefinitions } from "./fields";
-import { readAllRows, readContactPages } from "./reader";
+import { forEachInSlices } from "../Utils/scheduling";
+import { matchRecords } from "./importMatching";
+import { readAllRows } from "./reader";
 
 const KEY_PAGE_SIZE = 900;
 
-/** Splits `records` into those not imported yet and the ids of the others. */
+/** Splits `records` into those not imported yet and [{ record, contactId }]. */
 const separateKnownRecords = async ({ storage, contactIndex }, records) => {
     const hasUids = records.some(record => record.uid);
     // The UID in a vCard that this book exported is the contact's id.
@@ -22,7 +15,7 @@ const separateKnownRecords = async ({ storage, contactIndex }, records) => {
         hasUids ? (await contactIndex.getEntries()).map(entry => entry.id) : [],
     );
     const newRecords = [];
-    const knownContactIds = [];
+    const knownRecords = [];
     for (const page of splitIntoChunks(records, KEY_PAGE_SIZE)) {
         const keysById = indexById(
             await storage.list("importKeys", {
@@ -34,102 +27,53 @@ const separateKnownRecords = async ({ storage, contactIndex }, records) => {
                 ? record.uid
                 : keysById.get(record.key)?.contactId;
             if (contactId) {
-                knownContactIds.push(contactId);
+                knownRecords.push({ record, contactId });
             } else {
                 newRecords.push(record);
             }
         }
     }
-    return { newRecords, knownContactIds };
-};
-
-/** A matcher over the book's contacts that are named like one of `records`. */
-const loadMatcher = async ({ storage, contactIndex }, records) => {
-    const entries = await contactIndex.getEntries();
-    if (entries.length === 0) {
-        return null;
-    }
-    const names = new Set(
-        await mapInSlices(records, ({ contact }) =>
-            getMatchName(getDisplayName(contact)),
-        ),
-    );
-    const candidates = await filterInSlices(entries, entry =>
-        names.has(getMatchName(entry.name)),
-    );
-    const matcher = createContactMatcher();
-    for await (const contacts of readContactPages(
-        storage,
-        candidates.map(entry => entry.id),
-    )) {
-        contacts.forEach(matcher.addContact);
-    }
-    return matcher;
+    return { newRecords, knownRecords };
 };
 
 /**
- * Rehearses the import of each record that is someone already in the book.
- * Resolves with { records, conflicts, failures }; such a record gains `matchId`
- * and `isChanged`.
+ * A row that was imported before is skipped, so that it undoes no later edit.
+ * It still fills a field that is wholly empty, such as one that was deleted and
+ * added again to change its type.
  */
-const matchRecords = async (services, source, newRecords) => {
-    const mode = MATCH_MODES[source.matchMode];
-    const matcher = mode && (await loadMatcher(services, newRecords));
-    if (!matcher) {
-        return { records: newRecords, conflicts: [], failures: [] };
-    }
-    const definitionsById = indexById([
-        ...(await listDefinitions(services)),
-        ...source.definitions,
-    ]);
-    const options = { definitionsById, prefersOther: () => false };
-    const result = { records: [], conflicts: [], failures: [] };
-    // By contact id: { contact, matchCount } after the records so far.
-    const rehearsals = new Map();
-    const getMatchCount = ({ id }) => rehearsals.get(id)?.matchCount ?? 0;
-
-    await forEachInSlices(newRecords, record => {
-        const match = matcher.findMatch(record.contact, candidate =>
-            mode.isEligible(candidate, record, {
-                matchCount: getMatchCount(candidate),
-                options,
-            }),
-        );
-        if (!match) {
-            result.records.push(record);
-            return;
+const planBackfill = async ({ storage }, source, knownRecords) => {
+    const emptyFieldIds = [];
+    for (const { id } of source.matchMode === "update"
+        ? source.definitions
+        : []) {
+        const values = await storage.list("fieldValues", {
+            where: { definitionId: id },
+            limit: 1,
+        });
+        if (values.length === 0) {
+            emptyFieldIds.push(id);
         }
-        const contactName = getDisplayName(match);
-        try {
-            const current = rehearsals.get(match.id)?.contact ?? match;
-            const { contact, conflicts, isChanged } = mode.applyRecord(
-                current,
-                record,
-                options,
-            );
-            rehearsals.set(match.id, {
-                contact,
-                matchCount: getMatchCount(match) + 1,
+    }
+    const backfillRecords = [];
+    const knownContactIds = [];
+    await forEachInSlices(knownRecords, ({ record, contactId }) => {
+        const values = Object.entries(record.contact.values).filter(([id]) =>
+            emptyFieldIds.includes(id),
+        );
+        if (values.length === 0) {
+            knownContactIds.push(contactId);
+        } else {
+            backfillRecords.push({
+                key: record.key,
+                contact: createContact({ values: Object.fromEntries(values) }),
+                groupNames: [],
+                matchId: contactId,
+                isChanged: true,
+                isBackfill: true,
             });
-            result.records.push({
-                ...record,
-                matchId: match.id,
-                isChanged: isChanged || conflicts.length > 0,
-            });
-            conflicts.forEach(conflict =>
-                result.conflicts.push({
-                    ...conflict,
-                    contactName,
-                    key: getConflictKey(record, conflict.id),
-                }),
-            );
-        } catch (error) {
-            result.failures.push(
-                `${contactName}: ${getUserMessage(error, "It could not be updated.")}`,
-            );
         }
     });
-    return result;
+    return { backfillRecords, knownContactIds };
 };
 
 /**
@@ -144,9 +88,14 @@ export const planImport = async (services, source, onProgress) => {
         source,
         onProgress,
     );
-    const { newRecords, knownContactIds } = await separateKnownRecords(
+    const { newRecords, knownRecords } = await separateKnownRecords(
         services,
         records,
+    );
+    const { backfillRecords, knownContactIds } = await planBackfill(
+        services,
+        source,
+        knownRecords,
     );
     const matched = await matchRecords(services, source, newRecords);
     const deletedById = indexById(
@@ -161,7 +110,7 @@ export const planImport = async (services, source, onProgress) => {
         definitions: source.definitions,
         matchMode: source.matchMode,
         itemCount: source.items.length,
-        records: matched.records,
+        records: matched.records.concat(backfillRecords),
         conflicts: matched.conflicts,
         failures: failures.concat(matched.failures),
         knownContactIds,

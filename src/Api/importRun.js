@@ -68,7 +68,7 @@ const writeBatch = (services, { plan, groupId, replacedKeys }, batch) =>
             batch.map(record => [record.key, record]),
         ).values();
         const records = [...uniqueRecords].filter(
-            ({ key }) => !knownKeys.has(key),
+            ({ key, isBackfill }) => isBackfill || !knownKeys.has(key),
         );
         const storedMatches = indexById(
             await readContacts(

@@ -55,7 +55,6 @@ export const SPACE = {
     gutter: 16,
     section: 24,
     wide: 32,
-    huge: 48,
 };
 
 export const RADIUS = { input: 8, row: 12, card: 16, pill: 999 };

@@ -62,6 +62,8 @@ export const files = {
             url: toFileUrl(file),
             type: mimeType,
             failOnCancel: false,
+            // Android calendars view these files but are not share targets.
+            ...(mimeType === "text/calendar" && { showAppsToView: true }),
         });
     },
 

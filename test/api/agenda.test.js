@@ -70,6 +70,13 @@ describe.each(["America/Los_Angeles", "Australia/Sydney"])(
                 "This week | Due · 28 years | tomorrow",
             ],
             [
+                "with no year, in a field that does not repeat",
+                ONCE,
+                "1604-03-01",
+                "2027-02-01",
+                "March 2027 | Due | in 28 days",
+            ],
+            [
                 "with no year",
                 YEARLY,
                 "1604-03-01",

@@ -149,6 +149,39 @@ test.each([
         },
     ],
     [
+        "a sheet with unlisted phone and email headers",
+        {
+            Name: "Ana",
+            "Contact Number": "9876543210",
+            "Email ID": "a@example.org",
+            "Tax ID": "123-45-6789",
+        },
+        {
+            phones: [{ number: "9876543210" }],
+            emails: [{ address: "a@example.org" }],
+            values: { "Tax ID": "123-45-6789" },
+        },
+    ],
+    [
+        "a sheet with a mailing address",
+        { Name: "Ana", "Mailing Address": "1 Elm Road", City: "Leeds" },
+        {
+            addresses: [
+                { label: "Mailing", street: "1 Elm Road", city: "Leeds" },
+            ],
+        },
+    ],
+    [
+        "a sheet with a Client column",
+        { "Client ID": "C-1", Company: "Acme", Client: "Ana Ruiz" },
+        { lastName: "Ruiz", company: "Acme" },
+    ],
+    [
+        "a sheet with a name and a Guest column",
+        { Guest: "Ben", Name: "Ana" },
+        { firstName: "Ana", values: { Guest: "Ben" } },
+    ],
+    [
         "a sheet with Name and Surname",
         { Name: "Ana María", Surname: "Ruiz" },
         { firstName: "Ana María", lastName: "Ruiz" },
@@ -218,6 +251,43 @@ test("a column can be sent nowhere", async () => {
 test("a later text column is not taken for the missing names", async () => {
     await importFile(services, "Email,Reply\na@example.org,Yes");
     expect(await listNames(services)).toEqual(["a@example.org"]);
+});
+
+test.each(["Name,Type,Invite by", "Nom,Genre,Par"])(
+    "under %s, data that resembles headers is still data",
+    async header => {
+        await importFile(
+            services,
+            `${header}\nAna,Family,Post\nBen,Company,Email`,
+        );
+        expect(await listNames(services)).toEqual(["Ana", "Ben"]);
+    },
+);
+
+test.each([
+    ["9876543210/9876543211", ["9876543210", "9876543211"]],
+    ["202-555-0143 202-555-0144", ["202-555-0143", "202-555-0144"]],
+    ["+1 202 555 0143 +1 202 555 0144", ["+1 202 555 0143", "+1 202 555 0144"]],
+    ["030/12345678", ["030-12345678"]],
+    ["2025550143,,88123456#", ["2025550143"]],
+    ["2025550143.0", ["2025550143"]],
+])("the phone cell %s holds %j", async (Phone, numbers) => {
+    await importFile(services, buildFile({ Name: "Ana", Phone }));
+    expect(
+        (await readBook(services))[0].phones.map(phone => phone.number),
+    ).toEqual(numbers);
+});
+
+test("Outlook's untouched defaults are suggested as not imported", async () => {
+    const { columns } = await parseFile(
+        services,
+        "First Name,Priority,Sensitivity\nAna,Normal,Normal\nBen,High,Normal",
+    );
+    expect(columns.map(column => column.part)).toEqual([
+        "firstName",
+        "field",
+        "ignore",
+    ]);
 });
 
 test("a file with no header keeps its first row", async () => {

@@ -1,3 +1,5 @@
+import { saveContact } from "../../src/Api/contacts";
+import { deleteDefinition, listDefinitions } from "../../src/Api/fields";
 import { createGroup } from "../../src/Api/groups";
 import { runImport } from "../../src/Api/importRun";
 import {
@@ -9,16 +11,14 @@ import {
 } from "../support/actions";
 import { createTestServices } from "../support/testServices";
 
+const FIRST_FILE = "Name,Phone,Reply\nAna Ruiz,+44 20 7946 0018,Yes\nSam,,";
 const CHANGED_FILE =
     "Name,Phone,Email,Company,Reply\nANA RUIZ,020 7946 0018,a@example.org,Acme,No";
 
 let services;
 beforeEach(async () => {
     services = await createTestServices();
-    await importFile(
-        services,
-        "Name,Phone,Reply\nAna Ruiz,+44 20 7946 0018,Yes\nSam,,",
-    );
+    await importFile(services, FIRST_FILE);
 });
 
 test("a row with a known name and phone adds details and fills blanks", async () => {
@@ -88,4 +88,46 @@ test("new, updated and already imported rows all join the chosen group", async (
 test("the book's own export adds nothing to it", async () => {
     await importFile(services, await exportText(services));
     expect(await listNames(services)).toEqual(["Ana Ruiz", "Sam"]);
+});
+
+test("a placeholder email does not make two people one", async () => {
+    await importFile(services, "Name,Phone,Email\nJo,555 0141,N/A");
+    expect(
+        (await importFile(services, "Name,Phone,Email\nJo,555 0999,N/A"))
+            .importedCount,
+    ).toBe(1);
+});
+
+test("a name and an address identify someone with no phone or email", async () => {
+    await importFile(services, "Name,Address\nJo,1 Elm Road");
+    expect(
+        (await importFile(services, "Name,Address,Reply\nJo,1 Elm Road,No"))
+            .updatedCount,
+    ).toBe(1);
+});
+
+test("notes that were extended in the file are not doubled", async () => {
+    await importFile(
+        services,
+        'Name,Phone,Notes\nAna Ruiz,020 7946 0018,"1\n2"',
+    );
+    await importFile(
+        services,
+        'Name,Phone,Notes\nAna Ruiz,020 7946 0018,"1\n2\n3"',
+    );
+    expect((await readBook(services))[0].notes).toBe("1\n2\n3");
+});
+
+test("the same file fills a field that was deleted, and restores nothing else", async () => {
+    const [ana] = await readBook(services);
+    await saveContact(services, { draft: { ...ana, phones: [] } });
+    await deleteDefinition(services, (await listDefinitions(services))[0].id);
+    expect(await importFile(services, FIRST_FILE)).toMatchObject({
+        updatedCount: 1,
+        skippedCount: 1,
+    });
+    expect((await readBook(services))[0]).toMatchObject({
+        phones: [],
+        values: { Reply: "Yes" },
+    });
 });

@@ -1,4 +1,5 @@
 import { deleteContacts, saveContact } from "../../src/Api/contacts";
+import { mergeDuplicates } from "../../src/Api/duplicates";
 import { listDefinitions } from "../../src/Api/fields";
 import { runImport } from "../../src/Api/importRun";
 import {
@@ -61,6 +62,22 @@ test.each([
         "equal given and family names",
         { givenName: "Ali", familyName: "Ali", displayName: "Ali Ali" },
         { firstName: "Ali", lastName: "Ali" },
+    ],
+    [
+        "a prefix and a surname",
+        { prefix: "Mrs", familyName: "Patel" },
+        { firstName: "Mrs", notes: "" },
+    ],
+    [
+        "a suffix",
+        { givenName: "Bob", suffix: "plumber" },
+        { firstName: "Bob", notes: "Full name: Bob plumber" },
+    ],
+    ["a star", { givenName: "Mara", isStarred: true }, { isFavorite: true }],
+    [
+        "two numbers typed as one",
+        buildPhones("9876543210/9876543211"),
+        { phones: [], notes: "Phone: 9876543210/9876543211" },
     ],
     [
         "a middle name",
@@ -257,6 +274,18 @@ describe.each([
             { firstName: "Mara", deviceContactId: "40" },
             { firstName: "Teo", deviceContactId: "12" },
         ]);
+    });
+
+    test("neither of two merged contacts comes back", async () => {
+        const records = [
+            MARA,
+            { ...MARA, recordID: "13", givenName: "M. Vale" },
+        ];
+        const { addedIds } = await importDevice(services, records);
+        await mergeDuplicates(services, { contactIds: [...addedIds] });
+        expect(
+            (await importDevice(await moveToNewPhone(), records)).skippedCount,
+        ).toBe(2);
     });
 
     test("contacts with only a name are linked one to one", async () => {

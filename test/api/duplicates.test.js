@@ -95,6 +95,7 @@ test.each([
             withPhone("Ben", "555 0143", "Work ext. 2"),
         ],
     ],
+    ["placeholder emails", [withEmail("Ana", "N/A"), withEmail("Ben", "N/A")]],
     ["unnamed contacts", [{ firstName: "Unnamed" }, { firstName: "Unnamed" }]],
 ])("%s are not a pair", async (name, contacts) => {
     await insertContacts(services, contacts);

@@ -4,7 +4,7 @@ import {
 } from "../../src/Api/listSummary";
 import { readListView } from "../../src/Api/listView";
 import { createCondition } from "../../src/Rules/list/conditions";
-import { suggestValues } from "../../src/Rules/list/totals";
+import { suggestValues } from "../../src/Rules/list/suggestions";
 import { getSectionLetter } from "../../src/Rules/text/sortKey";
 import { sortInSlices } from "../../src/Utils/scheduling";
 import { addField } from "../support/actions";

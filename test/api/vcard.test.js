@@ -54,6 +54,8 @@ test.each([
         ["X-CUSTOM:one\rtwo", "FN:Ana"],
         { notes: "" },
     ],
+    ["only a department", "3.0", ["FN:Ana", "ORG:;Sales"], { company: "" }],
+    ["a prefix and a surname", "3.0", ["N:Patel;;;Mrs;"], { firstName: "Mrs" }],
     ["a folded line", "3.0", ["NOTE:one", "  two"], { notes: "one two" }],
     [
         "escapes and bare commas",

@@ -37,6 +37,11 @@ describe("sharing", () => {
         expect(nativeFiles.shared.text).toBe("2");
     });
 
+    test("a calendar file is also offered to the apps that view it", async () => {
+        await files.share(await createFile("a"), "text/calendar");
+        expect(nativeFiles.shared.showAppsToView).toBe(true);
+    });
+
     test("dismissing the sheet is not an error", async () => {
         nativeFiles.isCanceled = true;
         await expect(

@@ -4,7 +4,7 @@ import {
     encodeNumberCell,
     encodeTextCell,
     removeGuard,
-} from "../../src/Rules/csv/cells";
+} from "../../src/Rules/csv/cellEncoding";
 import { listDateReadings } from "../../src/Rules/csv/dateCells";
 import { listNumberReadings } from "../../src/Rules/csv/numberCells";
 import { createCsvFormatter } from "../../src/Rules/export/csvFormat";

@@ -63,7 +63,7 @@ export const anyContact = fc.record({
 export const anyBook = fc.array(anyContact, { minLength: 2, maxLength: 5 });
 
 /** Adds the fields and groups of anyContact. Returns their ids by name. */
-export const createSchema = async services => ({
+const createSchema = async services => ({
     reply: (await addField(services, "reply")).id,
     seats: (await addField(services, "seats", { type: "number" })).id,
     renewal: (

@@ -1,6 +1,7 @@
 import ICAL from "ical.js";
 import { getQualifiedName } from "../fields/fieldTypes";
 import { addCalendarDays } from "../values/date";
+import { isYearly } from "./occurrences";
 
 export const CALENDAR_START =
     "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Kithfolio//Agenda//EN\r\n";
@@ -23,7 +24,7 @@ const buildScheduleProperties = ({ definition, value, day }) => {
         ["dtstart", {}, "date", day],
         ["dtend", {}, "date", addCalendarDays(day, 1)],
     ];
-    if (definition.repeatsYearly) {
+    if (isYearly(definition, value)) {
         // The last day of February, so that other years are not skipped.
         const leapDayRule = value.endsWith("-02-29") && {
             bymonth: 2,

@@ -1,5 +1,5 @@
 import { isExists } from "date-fns/isExists";
-import { replaceYear, toLocalTimestamp } from "../values/date";
+import { hasKnownYear, replaceYear, toLocalTimestamp } from "../values/date";
 
 const getYear = day => Number(day.slice(0, 4));
 
@@ -7,6 +7,10 @@ const getAnniversary = (day, year) =>
     day.endsWith("-02-29") && !isExists(year, 1, 29)
         ? `${year}-02-28`
         : replaceYear(day, year);
+
+/** A day without a year can only mean every year. */
+export const isYearly = (definition, value) =>
+    definition.repeatsYearly || !hasKnownYear(value);
 
 /** The local calendar day of a stored Date or Date/Time value. */
 export const getLocalDay = (definition, value) =>
@@ -21,7 +25,7 @@ export const findOccurrences = (definition, value, today) => {
     if (day >= today) {
         return { next: day };
     }
-    if (!definition.repeatsYearly) {
+    if (!isYearly(definition, value)) {
         return { previous: day };
     }
     const isPastThisYear = getAnniversary(day, getYear(today)) < today;

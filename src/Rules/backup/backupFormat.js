@@ -1,7 +1,7 @@
 // A backup is JSON Lines: a header, one record per line, and a checksum line.
 // docs/file-formats.md describes it.
 
-export const BACKUP_FORMAT = "kithfolio-backup";
+const BACKUP_FORMAT = "kithfolio-backup";
 export const BACKUP_VERSION = 1;
 
 /** The record types that are stored rows as they are, with their collections. */

@@ -12,12 +12,17 @@ import { DETAIL_KINDS } from "./detailKinds";
 // both sides hold different values, { id, label, baseText, otherText } is
 // appended to `conflicts`.
 
+const containsLines = (text, lines) =>
+    lines === "" || `\n${text}\n`.includes(`\n${lines}\n`);
+
 /** Appends each of `texts` that `notes` does not already hold as whole lines. */
 export const appendNotes = (notes, texts) => {
     let result = notes;
     for (const text of texts) {
-        if (text !== "" && !`\n${result}\n`.includes(`\n${text}\n`)) {
-            result = result === "" ? text : `${result}\n${text}`;
+        if (containsLines(text, result)) {
+            result = text;
+        } else if (!containsLines(result, text)) {
+            result = `${result}\n${text}`;
         }
         if (exceedsLength(result, MAX_NOTES_LENGTH)) {
             throw new UserFacingError(

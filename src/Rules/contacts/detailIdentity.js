@@ -62,3 +62,9 @@ export const getDetailKey = (kind, detail) =>
 /** Whether two details with equal keys are the same detail. */
 export const isSameDetail = (kind, left, right) =>
     kind.collection !== "phones" || isSameNumber(left.number, right.number);
+
+/** False for a placeholder such as "N/A" or "0", which many contacts share. */
+export const isIdentifying = (kind, detail) =>
+    kind.collection === "phones"
+        ? /[1-9]/.test(detail.number)
+        : /.@./.test(detail.address);

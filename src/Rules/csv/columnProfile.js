@@ -9,6 +9,7 @@ const MAX_TYPED_CELL_LENGTH = 60;
 const EMAIL_LIKE = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 const LINK_LIKE = /^(?:https?:\/\/|www\.)\S+$/i;
 const PHONE_LIKE = /^(?:\+\d|\(?\d+\)?[ -])[\d() -]{6,}$/;
+const DIALABLE = /^[+(\d][\d()./ -]{6,}$/;
 const CODE_LIKE = /^0\d/;
 // What people type for "no value". It counts neither for nor against a type.
 const PLACEHOLDER = /^(?:[-–—?]+|n\/?a|#n\/a|none|null|tb[acd]|unknown)$/i;
@@ -44,6 +45,7 @@ const createReadingTally = () => {
 /**
  * Examines a column's non-empty `texts`. Resolves with:
  * - contentType: a field type, "email" or "phone";
+ * - isDialable, isConstant: whether they could be phones, and are all equal;
  * - date, number: { notation, ambiguousText }, where `notation` is set only if
  *   the values prove it, and `ambiguousText` is a value that needs it.
  */
@@ -51,7 +53,15 @@ export const profileColumn = async texts => {
     const dateTally = createReadingTally();
     const numberTally = createReadingTally();
     const currencySymbols = new Set();
-    const counts = { email: 0, link: 0, phone: 0, code: 0, time: 0, total: 0 };
+    const counts = {
+        email: 0,
+        link: 0,
+        phone: 0,
+        dialable: 0,
+        code: 0,
+        time: 0,
+        total: 0,
+    };
 
     await forEachInSlices(texts, text => {
         if (PLACEHOLDER.test(text)) {
@@ -70,10 +80,15 @@ export const profileColumn = async texts => {
             currencySymbols.add(findCurrencySymbol(text));
             counts.time += Number(dateReadings.some(hasTimeOfDay));
             counts.phone += Number(PHONE_LIKE.test(text));
+            counts.dialable += Number(
+                dateReadings.length === 0 && DIALABLE.test(text),
+            );
             counts.code += Number(CODE_LIKE.test(text));
         }
     });
 
+    const isMajority = count =>
+        count > 0 && count >= counts.total * MIN_FITTING_SHARE;
     const date = dateTally.getResult();
     const number = numberTally.getResult();
     currencySymbols.delete(undefined);
@@ -85,8 +100,12 @@ export const profileColumn = async texts => {
         ["link", counts.link],
         ["email", counts.email],
         ["phone", counts.phone],
-    ].find(
-        ([, count]) => count > 0 && count >= counts.total * MIN_FITTING_SHARE,
-    ) ?? ["none"];
-    return { contentType, date, number };
+    ].find(([, count]) => isMajority(count)) ?? ["none"];
+    return {
+        contentType,
+        date,
+        number,
+        isDialable: isMajority(counts.dialable),
+        isConstant: texts.every(text => text === texts[0]),
+    };
 };

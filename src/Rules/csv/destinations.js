@@ -1,4 +1,5 @@
 import { FIELD_TYPES, getQualifiedName } from "../fields/fieldTypes";
+import { UNQUALIFIED_SLOT } from "./headers";
 
 // A "column" is { index, header, sample, profile, newDefinition } plus its
 // destination: a `part`, with `slot` and `label` for a part of a detail and with
@@ -37,16 +38,13 @@ const PART_NAMES = {
     birthDay: "Birthday (day)",
 };
 
-/** The slot of address headers that have no qualifier or number. */
-const DEFAULT_ADDRESS_SLOT = "//";
-
 export const sendToPart = (column, part) => ({
     ...column,
     part,
     definition: undefined,
     label: "",
     slot: part.startsWith("addresses.")
-        ? (column.slot ?? DEFAULT_ADDRESS_SLOT)
+        ? (column.slot ?? UNQUALIFIED_SLOT)
         : undefined,
 });
 

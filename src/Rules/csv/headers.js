@@ -8,7 +8,7 @@ const CONTACT_HEADERS = Object.entries({
     firstName: "first|firstname|givenname|forename",
     middleName: "middlename|additionalname",
     lastName: "last|lastname|familyname|surname",
-    fullName: "(?:full|display|contact|client|customer|guest)?name|guest",
+    fullName: "(?:full|display|contact|client|customer|guest)?name",
     company: "(?:company|organi[sz]ation1?)(?:name)?|businessname",
     notes: "notes?|comments?",
     groups: "groups?|labels|categories|groupmembership|tags",
@@ -55,6 +55,9 @@ const QUALIFIER_LABELS = {
     primary: "",
     secondary: "",
 };
+
+/** The slot of headers that have no qualifier or number. */
+export const UNQUALIFIED_SLOT = "//";
 
 export const normalizeHeader = header =>
     foldText(header).replace(/[^a-z\d\u0080-\uffff]/g, "");

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { yieldToEventLoop } from "../../Utils/scheduling";
-import { removeGuard } from "./cells";
+import { removeGuard } from "./cellEncoding";
 
 // Longer than a row at the length limits, and short enough to parse at once.
 const WINDOW_LENGTH = 256 * 1024;

@@ -25,11 +25,20 @@ const findFirstRowIndex = rows => {
     const sample = rows.slice(0, SAMPLE_ROW_COUNT);
     const dataIndex = sample.findIndex(hasContactData);
     const knownCounts = sample.map(countKnownHeaders);
+    const filledCounts = sample.map(countFilledCells);
     const knownIndex = findIndexOfMaximum(knownCounts);
     if (knownCounts[knownIndex] > 1 || knownCounts[0] === 1) {
-        return knownIndex;
+        // Data such as "Company" and "Email" can pass for headers, so an earlier
+        // row wins if it is as wide and itself looks like the start of a table.
+        const isAsWide = index =>
+            filledCounts[index] >= filledCounts[knownIndex];
+        return sample.findIndex(
+            (row, index) =>
+                isAsWide(index) &&
+                (knownCounts[index] > 0 ||
+                    (index + 1 < knownIndex && isAsWide(index + 1))),
+        );
     }
-    const filledCounts = sample.map(countFilledCells);
     const wideIndex = filledCounts.findIndex(
         count => count * 2 > Math.max(...filledCounts),
     );

@@ -4,31 +4,9 @@ import { DETAIL_KINDS } from "../contacts/detailKinds";
 import { joinNonEmpty, splitFullName } from "../import/names";
 import { buildCalendarDay, UNKNOWN_YEAR } from "../values/date";
 import { readFieldCell } from "./fieldCells";
+import { splitCell, splitJoinedCell } from "./splitCell";
 
 // In this module a "cell" is { column, text }, with non-empty text.
-
-// Google joins repeated values with " ::: "; people use the other separators.
-const VALUE_SEPARATORS = {
-    "phones.number": /\n|(?:; ?|, | \/ )(?=[+(\d][\d() .-]{7})/,
-    "emails.address": /\n|[;,] ?(?=[^\s@,;<]+@)/,
-    "websites.url": /\n|[;,] /,
-    groups: /[;,\n]/,
-};
-const GOOGLE_SEPARATOR = / ?::: ?/;
-
-/** Splits a cell of Kithfolio's all-data export, keeping its empty slots. */
-export const splitJoinedCell = text => text.split(/;(?: |$)/);
-
-const splitCell = ({ column, text }) => {
-    const texts = column.isJoined
-        ? splitJoinedCell(text)
-        : text.split(
-              text.includes(":::")
-                  ? GOOGLE_SEPARATOR
-                  : VALUE_SEPARATORS[column.part],
-          );
-    return texts.map(item => item.trim());
-};
 
 /** The details in the cells of one slot. */
 const readSlot = (kind, cells) => {
@@ -102,7 +80,7 @@ const readNames = getText => {
 
 /** Sets the custom values on `contact`. Returns the texts that did not fit. */
 const applyFieldCells = (contact, fieldCells, currentYear) => {
-    const unfitLines = [];
+    const overflowLines = [];
     for (const { column, text: cellText } of fieldCells) {
         const { id, name, target } = column.definition;
         const kind = DETAIL_KINDS.find(other => other.target === target);
@@ -111,16 +89,16 @@ const applyFieldCells = (contact, fieldCells, currentYear) => {
             owners.length > 1 ? splitJoinedCell(cellText) : [cellText];
         texts.forEach((text, index) => {
             const { value, isExact } = readFieldCell(text, column, currentYear);
-            const isVacant = index < owners.length && !owners[index].values[id];
-            if (isVacant && value) {
+            const isUnset = index < owners.length && !owners[index].values[id];
+            if (isUnset && value) {
                 owners[index].values[id] = value;
             }
-            if (text !== "" && !(isVacant && isExact)) {
-                unfitLines.push(`${name}: ${text}`);
+            if (text !== "" && !(isUnset && isExact)) {
+                overflowLines.push(`${name}: ${text}`);
             }
         });
     }
-    return unfitLines;
+    return overflowLines;
 };
 
 /** Converts one row's cells to an import record without its key. */
@@ -152,7 +130,7 @@ export const rowToRecord = (cells, currentYear) => {
             getText("birthDay"),
         );
     }
-    const unfitLines = applyFieldCells(
+    const overflowLines = applyFieldCells(
         contact,
         listCells("field"),
         currentYear,
@@ -160,7 +138,7 @@ export const rowToRecord = (cells, currentYear) => {
 
     return {
         contact,
-        unfitLines,
+        overflowLines,
         groupNames: listCells("groups").flatMap(splitCell).filter(Boolean),
         omissions: hasUnusedWords
             ? ["display names that differ from the first and last name"]

@@ -4,10 +4,11 @@ import {
     getDetailKey,
     getExtension,
     getSignificantDigits,
+    isIdentifying,
     isNationalFormOf,
     listNationalForms,
 } from "../contacts/detailIdentity";
-import { EMAIL_KIND } from "../contacts/detailKinds";
+import { EMAIL_KIND, PHONE_KIND } from "../contacts/detailKinds";
 import { UNNAMED } from "../import/normalizeRecord";
 import { foldText } from "../text/fold";
 
@@ -41,13 +42,17 @@ export const bucketNames = async entries =>
 
 export const bucketEmails = async emails =>
     listSharedBuckets(
-        await groupInSlices(emails, email => getDetailKey(EMAIL_KIND, email)),
+        await groupInSlices(
+            emails.filter(email => isIdentifying(EMAIL_KIND, email)),
+            email => getDetailKey(EMAIL_KIND, email),
+        ),
     );
 
 export const bucketPhones = async phones => {
     const buildKey = (digits, phone) => `${digits}x${getExtension(phone)}`;
-    const phonesByKey = await groupInSlices(phones, phone =>
-        buildKey(getSignificantDigits(phone.number), phone),
+    const phonesByKey = await groupInSlices(
+        phones.filter(phone => isIdentifying(PHONE_KIND, phone)),
+        phone => buildKey(getSignificantDigits(phone.number), phone),
     );
 
     // An international number joins the bucket of its national form.

@@ -1,5 +1,7 @@
 import { indexById } from "../../Utils/arrays";
+import { toAliasKey } from "../contacts/aliasKeys";
 import { appendNotes, combineContacts } from "../contacts/combineContacts";
+import { getDisplayName } from "../contacts/contact";
 import { describeDetail } from "../contacts/describeContact";
 import { toUidKey } from "../import/recordKeys";
 
@@ -24,6 +26,9 @@ export const mergeContacts = (
         ({ id, label, baseText, otherText }) =>
             `${label}: ${prefersOther(id) ? baseText : otherText}`,
     );
+    const aliasKeys = [survivor, other]
+        .filter(side => getDisplayName(side) !== getDisplayName(contact))
+        .map(side => toAliasKey(side.id, getDisplayName(side)));
     return {
         ...contact,
         notes: appendNotes(contact.notes, [
@@ -36,6 +41,7 @@ export const mergeContacts = (
             ...new Set([
                 ...survivor.importKeys,
                 ...other.importKeys,
+                ...aliasKeys,
                 toUidKey(other.id),
             ]),
         ],

@@ -1,5 +1,5 @@
 import { getDisplayName, NAME_COLUMNS } from "../contacts/contact";
-import { encodeNumberCell, encodeTextCell, joinRow } from "../csv/cells";
+import { encodeNumberCell, encodeTextCell, joinRow } from "../csv/cellEncoding";
 import { FIELD_TARGET_NAMES, filterByTarget } from "../fields/fieldTypes";
 import { listGroupNames } from "../groups/groups";
 import { hasKnownYear, toLocalTimestamp, toPortableDay } from "../values/date";

@@ -26,6 +26,16 @@ const readFirstName = ({
     return joinNonEmpty([!isSubstitute && givenName, middleName], " ");
 };
 
+/** A line for the notes, if the name has a part that no column holds. */
+const describeFullName = record => {
+    const { prefix, familyName, suffix } = record;
+    const firstName = readFirstName(record);
+    return (
+        (suffix || (prefix && firstName)) &&
+        `Full name: ${joinNonEmpty([prefix, firstName, familyName, suffix], " ")}`
+    );
+};
+
 const readAddress = address => {
     const columns = {
         street: joinNonEmpty(
@@ -68,10 +78,12 @@ const readBirthday = birthday => {
 export const deviceRecordToContact = (record, fields) =>
     createContact({
         deviceContactId: String(record.recordID),
-        firstName: readFirstName(record),
+        // "Mr Patel" and "Mrs Patel" must not both become "Patel".
+        firstName: readFirstName(record) || record.prefix || "",
         lastName: record.familyName ?? "",
         company: record.company ?? "",
-        notes: record.note ?? "",
+        notes: joinNonEmpty([record.note, describeFullName(record)], "\n"),
+        isFavorite: Boolean(record.isStarred),
         values: {
             [fields.birthday.id]: readBirthday(record.birthday),
             [fields.jobTitle.id]: record.jobTitle ?? "",

@@ -1,9 +1,20 @@
 import { appendNotes } from "../contacts/combineContacts";
+import { getDetailKey } from "../contacts/detailIdentity";
+import { ADDRESS_KIND } from "../contacts/detailKinds";
 import { isFormerDeviceKey } from "../contacts/deviceKeys";
-import { countFreeLinks, linkDeviceContact, updateMatch } from "./matching";
+import {
+    countFreeLinks,
+    linkDeviceContact,
+    listIdentifyingDetails,
+    updateMatch,
+} from "./matching";
 
-const hasPhoneOrEmail = ({ phones, emails }) =>
-    phones.length + emails.length > 0;
+const haveCommonAddress = (left, right) => {
+    const getKey = address => getDetailKey(ADDRESS_KIND, address);
+    return left.addresses
+        .map(getKey)
+        .some(key => right.addresses.map(getKey).includes(key));
+};
 
 // For the device: one to one, and to unlinked contacts only.
 const LINK_MODE = {
@@ -41,7 +52,10 @@ const LINK_MODE = {
 const UPDATE_MODE = {
     // A name alone is too weak to change a contact, but it can skip an exact copy.
     isEligible: (candidate, record, { matchCount, options }) => {
-        if (hasPhoneOrEmail(candidate)) {
+        if (
+            listIdentifyingDetails(candidate).length > 0 ||
+            haveCommonAddress(candidate, record.contact)
+        ) {
             return true;
         }
         if (matchCount > 0) {
@@ -66,7 +80,7 @@ const UPDATE_MODE = {
             options.prefersOther(id),
         );
         const importKeys = isWhollyImported
-            ? [...contact.importKeys, record.key]
+            ? [...new Set([...contact.importKeys, record.key])]
             : contact.importKeys;
         return { contact: { ...contact, importKeys }, conflicts, isChanged };
     },

@@ -1,7 +1,12 @@
 import { appendToGroup } from "../../Utils/arrays";
+import { listAliases } from "../contacts/aliasKeys";
 import { combineContacts } from "../contacts/combineContacts";
 import { getDisplayName } from "../contacts/contact";
-import { getDetailKey, isSameDetail } from "../contacts/detailIdentity";
+import {
+    getDetailKey,
+    isIdentifying,
+    isSameDetail,
+} from "../contacts/detailIdentity";
 import { EMAIL_KIND, PHONE_KIND } from "../contacts/detailKinds";
 import { isDeviceKey, isFormerDeviceKey } from "../contacts/deviceKeys";
 import { foldText } from "../text/fold";
@@ -9,18 +14,29 @@ import { foldText } from "../text/fold";
 export const getMatchName = displayName =>
     foldText(displayName).replace(/\s+/g, " ");
 
-/** One identifier per phone and email, or the name alone if there is neither. */
-const listIdentifiers = contact => {
-    const name = getMatchName(getDisplayName(contact));
-    const identifiers = [PHONE_KIND, EMAIL_KIND].flatMap(kind =>
-        contact[kind.collection].map(detail => ({
-            key: `${name}\n${kind.collection}\n${getDetailKey(kind, detail)}`,
-            kind,
-            detail,
-            contact,
-        })),
+/** The phones and emails that can identify `contact`, as [{ kind, detail }]. */
+export const listIdentifyingDetails = contact =>
+    [PHONE_KIND, EMAIL_KIND].flatMap(kind =>
+        contact[kind.collection]
+            .filter(detail => isIdentifying(kind, detail))
+            .map(detail => ({ kind, detail })),
     );
-    return identifiers.length > 0 ? identifiers : [{ key: name, contact }];
+
+/** For each name: one identifier per phone and email, or else the name alone. */
+const listIdentifiers = contact => {
+    const details = listIdentifyingDetails(contact);
+    return [getDisplayName(contact), ...listAliases(contact)]
+        .map(getMatchName)
+        .flatMap(name =>
+            details.length === 0
+                ? { key: name, contact }
+                : details.map(({ kind, detail }) => ({
+                      key: `${name}\n${kind.collection}\n${getDetailKey(kind, detail)}`,
+                      kind,
+                      detail,
+                      contact,
+                  })),
+        );
 };
 
 /** Finds contacts by name plus a phone or email; by name where neither has any. */

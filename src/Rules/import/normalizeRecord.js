@@ -11,6 +11,7 @@ import { parseFieldValue } from "../contacts/validateContact";
 import { parseGroupName } from "../groups/groups";
 import { buildSummaryRow } from "../search/summary";
 import { cleanLine, cleanText } from "../text/clean";
+import { extractDigits } from "../text/digits";
 import { exceedsLength } from "../text/length";
 
 export const UNNAMED = "Unnamed";
@@ -23,6 +24,12 @@ const SYSTEM_GROUP = /^(?:(?:\* )?(?:starred|myContacts)|\* My Contacts)$/;
 // for the notes.
 
 const isTooLong = text => exceedsLength(text, MAX_LINE_LENGTH);
+
+// E.164 allows 15 digits, after an international prefix of up to three.
+const MAX_PHONE_DIGIT_COUNT = 18;
+
+const isSeveralNumbers = number =>
+    extractDigits(number).length > MAX_PHONE_DIGIT_COUNT;
 
 const normalizeValues = (owner, { definitionsById, overflow }) => {
     const values = {};
@@ -61,7 +68,7 @@ const normalizeDetail = (kind, rawDetail, context) => {
     // not: dialing only its digits would reach someone else.
     const { value: detail = cleaned, error } = kind.parse(cleaned);
     const isUnusable =
-        (error && kind === PHONE_KIND) ||
+        (kind === PHONE_KIND && (error || isSeveralNumbers(detail.number))) ||
         isTooLong(detail.label) ||
         kind.columns.some(({ name }) => isTooLong(detail[name]));
     if (!isUnusable) {
@@ -104,10 +111,10 @@ const assertSummaryFits = (contact, definitionsById) => {
  * { contact, groupNames, overflowCount }. Throws only past a limit.
  */
 export const normalizeRecord = (
-    { contact: raw, groupNames = [], unfitLines = [] },
+    { contact: raw, groupNames = [], overflowLines = [] },
     definitionsById,
 ) => {
-    const overflow = [...unfitLines];
+    const overflow = [...overflowLines];
     const context = {
         definitionsById,
         overflow,
@@ -137,7 +144,7 @@ export const normalizeRecord = (
         contact.firstName =
             contact.phones[0]?.number ?? contact.emails[0]?.address ?? UNNAMED;
     }
-    contact.isFavorite = groupNames.some(name => STARRED_GROUP.test(name));
+    contact.isFavorite ||= groupNames.some(name => STARRED_GROUP.test(name));
     const validGroupNames = normalizeGroupNames(groupNames, overflow);
     contact.notes = appendNotes("", [cleanText(raw.notes), ...overflow]);
     assertSummaryFits(contact, definitionsById);

@@ -8,7 +8,7 @@ import { normalizeRecord } from "./normalizeRecord";
 // An import "source" is the device, a vCard file or a CSV file:
 // - items: its raw records;
 // - createReader(): a function from an item to a record, which is
-//   { key, contact } and optionally { groupNames, unfitLines, omissions, uid,
+//   { key, contact } and optionally { groupNames, overflowLines, omissions, uid,
 //   isGarbled }. It throws for a bad item;
 // - recordName, getItemNumber(item): how a bad item is reported;
 // - definitions: the fields that its contacts use, saved or `isNew`;

@@ -4,8 +4,6 @@ import { forEachInSlices, sortInSlices } from "../../Utils/scheduling";
 import { foldText } from "../text/fold";
 import { formatInteger } from "../text/format";
 
-const MAX_SUGGESTION_COUNT = 8;
-
 /** The exact sum of `value` in `rows`, with as many decimals as any term has. */
 export const sumValues = async rows => {
     let sum = Big(0);
@@ -48,17 +46,4 @@ export const countDistinctValues = async rows => {
         (left, right) =>
             right.count - left.count || compareValues(left.key, right.key),
     );
-};
-
-/** The most frequent of `distinctValues` that contain the typed `text`. */
-export const suggestValues = (distinctValues, text) => {
-    const foldedText = foldText(text.trim());
-    const matches = distinctValues.filter(({ key }) =>
-        key.includes(foldedText),
-    );
-    // Once a suggestion is taken, the alternatives stay one tap away.
-    const isTaken = matches.length === 1 && matches[0].value === text;
-    return (isTaken ? distinctValues : matches)
-        .slice(0, MAX_SUGGESTION_COUNT)
-        .map(({ value }) => value);
 };

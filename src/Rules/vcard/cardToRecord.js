@@ -85,6 +85,24 @@ const readDetails = listProperties => {
     };
 };
 
+const readNames = (nameParts, fullName) => {
+    const [lastName = "", givenName, middleName, prefix = "", suffix] =
+        nameParts;
+    // "Mr Patel" and "Mrs Patel" must not both become "Patel".
+    const firstName = joinNonEmpty([givenName, middleName], " ") || prefix;
+    if (firstName === "" && lastName === "") {
+        return splitFullName(fullName);
+    }
+    const isUnused = word => word && !`${firstName} ${lastName}`.includes(word);
+    return {
+        firstName,
+        lastName,
+        hasUnusedParts: [prefix, suffix, ...fullName.split(/[ ,]+/)].some(
+            isUnused,
+        ),
+    };
+};
+
 /** Converts the result of parseCard to an import record, plus its `uid`. */
 export const cardToRecord = (
     { properties, otherNames, strayLines },
@@ -97,22 +115,19 @@ export const cardToRecord = (
             ...new Set(listProperties(name).flatMap(({ values }) => values)),
         ].filter(Boolean);
 
-    const [lastName = "", givenName, middleName, ...honorifics] =
-        listProperties("n")[0]?.values ?? [];
-    const [company = "", ...otherOrganizations] = listTexts("org");
+    const company = listProperties("org")[0]?.values[0] ?? "";
     const [jobTitle = "", ...otherJobTitles] = listTexts("title");
     const [fullName = ""] = listTexts("fn");
     const [birthday] = listProperties("bday");
-    const firstName = joinNonEmpty([givenName, middleName], " ");
-    const usesNameParts =
-        firstName !== "" || lastName !== "" || fullName === company;
+    const { hasUnusedParts, ...names } = readNames(
+        listProperties("n")[0]?.values ?? [],
+        fullName === company ? "" : fullName,
+    );
 
     return {
         uid: listTexts("uid")[0],
         contact: createContact({
-            ...(usesNameParts
-                ? { firstName, lastName }
-                : splitFullName(fullName)),
+            ...names,
             ...readDetails(listProperties),
             company,
             notes: [...listTexts("note"), ...strayLines].join("\n"),
@@ -124,8 +139,9 @@ export const cardToRecord = (
         groupNames: listTexts("categories"),
         omissions: [
             ...otherNames.map(describeOmittedProperty),
-            honorifics.some(Boolean) && "name prefixes and suffixes",
-            otherOrganizations.length > 0 && "departments and second companies",
+            hasUnusedParts && "name prefixes, suffixes and display names",
+            listTexts("org").some(text => text !== company) &&
+                "departments and second companies",
             otherJobTitles.length > 0 && "second job titles",
         ].filter(Boolean),
     };

@@ -3,7 +3,7 @@ import Suggestions from "../../Components/Suggestions";
 import TextField from "../../Components/TextField";
 import { useDistinctValues } from "../../Hooks/useFields";
 import { FIELD_TYPES } from "../../Rules/fields/fieldTypes";
-import { suggestValues } from "../../Rules/list/totals";
+import { suggestValues } from "../../Rules/list/suggestions";
 import DateInput from "./DateInput";
 
 /** The input that suits a custom field's type. Text suggests the values in use. */

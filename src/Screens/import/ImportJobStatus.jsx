@@ -57,7 +57,7 @@ const ImportJobStatus = ({ job }) => {
             <ProgressState
                 icon="download"
                 title="Importing…"
-                message="You can keep using Kithfolio meanwhile."
+                message="You can keep using Kithfolio. If you leave it, the import waits for your return."
                 fraction={job.progress}
             />
         );

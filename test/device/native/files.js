@@ -87,11 +87,13 @@ NativeModules.ReactNativeFs = {
 NativeModules.RNShare = {
     getConstants: () => ({}),
     isBase64File: async () => false,
-    open: async ({ url, urls = [url], type }) => {
+    open: async ({ url, urls = [url], type, showAppsToView }) => {
         if (!urls[0].startsWith("file:///app%20data/cache/")) {
             throw new Error("Failed to find configured root");
         }
         nativeFiles.shared = {
+            // Android reads this option only together with `url`.
+            showAppsToView: (url || !isAndroid) && showAppsToView,
             type,
             text: readContent(toPath(urls[0])).toString(),
         };
