@@ -87,6 +87,8 @@ export const MIGRATIONS = [
             company TEXT NOT NULL DEFAULT '',
             phone TEXT NOT NULL DEFAULT '',
             isFavorite INTEGER NOT NULL,
+            letterMask INTEGER NOT NULL,
+            otherMask INTEGER NOT NULL,
             searchText TEXT NOT NULL
         ) WITHOUT ROWID`,
         `CREATE TABLE importKeys (

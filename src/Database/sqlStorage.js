@@ -5,9 +5,6 @@ import { migrateDatabase } from "./migrations";
 import { dropStagingTables, replaceCollections } from "./staging";
 import { buildDeletes, buildInserts, buildSelects } from "./statements";
 
-// The default of 2 MB makes large imports and exports reread index pages.
-const CACHE_KIBIBYTES = 32 * 1024;
-
 const convertBooleanColumns = rows => {
     for (const column of BOOLEAN_COLUMNS) {
         if (rows.length > 0 && column in rows[0]) {
@@ -108,10 +105,6 @@ export const createSqlStorage = driver => {
         open: () =>
             enqueueTransaction(async () => {
                 await driver.open();
-                await driver.query(
-                    `PRAGMA cache_size = -${CACHE_KIBIBYTES}`,
-                    [],
-                );
                 await migrateDatabase(driver);
                 await dropStagingTables(driver);
             }),

@@ -50,6 +50,8 @@ export const COLLECTION_COLUMNS = {
         "company",
         "phone",
         "searchText",
+        "letterMask",
+        "otherMask",
         "isFavorite",
     ],
     // `id` identifies an imported source record: a device contact, card or row.

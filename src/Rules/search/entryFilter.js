@@ -1,3 +1,4 @@
+import { filterByMasks, hasOwnBit } from "./characterMasks";
 import { isNarrowingOf, parseQuery } from "./query";
 import { PHONE_SEPARATOR } from "./summary";
 
@@ -30,6 +31,13 @@ const selectMatches = (entries, query) => {
     return matches;
 };
 
+/** For a first key or a paste, which has no earlier result to narrow. */
+const scanAllEntries = (entries, query) => {
+    const text = query.words.join("");
+    const candidates = filterByMasks(entries, query.phoneDigits || text);
+    return hasOwnBit(text) ? candidates : selectMatches(candidates, query);
+};
+
 /**
  * Returns `filterEntries(text)`, which keeps the order of `entries`. It holds
  * a stack of ever narrower results: a typed character scans only the previous
@@ -47,7 +55,10 @@ export const createEntryFilter = entries => {
         if (isEquivalent) {
             return broader.matches;
         }
-        const matches = selectMatches(broader.matches, query);
+        const matches =
+            broader.matches === entries
+                ? scanAllEntries(entries, query)
+                : selectMatches(broader.matches, query);
         results.push({ query, matches });
         return matches;
     };

@@ -11,12 +11,11 @@ export const patchEntries = (entries, removedEntries, savedEntries) => {
         ...savedEntries.map(entry => ({ entry, isSaved: true })),
     ].sort((left, right) => compareBySortKey(left.entry, right.entry));
 
-    const result = [];
+    const slices = [];
     let readIndex = 0;
     const copyUntil = endIndex => {
-        while (readIndex < endIndex) {
-            result.push(entries[readIndex++]);
-        }
+        slices.push(entries.slice(readIndex, endIndex));
+        readIndex = Math.max(readIndex, endIndex);
     };
     for (const { entry, isSaved } of edits) {
         copyUntil(
@@ -30,9 +29,9 @@ export const patchEntries = (entries, removedEntries, savedEntries) => {
             readIndex++;
         }
         if (isSaved) {
-            result.push(entry);
+            slices.push([entry]);
         }
     }
     copyUntil(entries.length);
-    return result;
+    return [].concat(...slices);
 };

@@ -10,6 +10,7 @@ import { foldText } from "../text/fold";
 import { formatInteger } from "../text/format";
 import { exceedsLength } from "../text/length";
 import { buildSortKey } from "../text/sortKey";
+import { computeMasks } from "./characterMasks";
 
 // Sorts before any character of a name, so "Ann" precedes "Ann Lee".
 const KEY_SEPARATOR = "\u0001";
@@ -51,6 +52,7 @@ export const buildSummaryRow = (contact, definitionsById) => {
             `One contact can hold at most ${formatInteger(MAX_SEARCH_TEXT_LENGTH)} characters of names, phones, emails and text fields.`,
         );
     }
+    const { letterMask, otherMask } = computeMasks(searchText);
     return {
         id: buildSortKey(name) + KEY_SEPARATOR + contact.id,
         contactId: contact.id,
@@ -58,6 +60,8 @@ export const buildSummaryRow = (contact, definitionsById) => {
         company: getDisplayCompany(contact),
         phone: contact.phones[0]?.number ?? "",
         searchText,
+        letterMask,
+        otherMask,
         isFavorite: contact.isFavorite,
     };
 };
@@ -65,6 +69,8 @@ export const buildSummaryRow = (contact, definitionsById) => {
 /** An "entry" is a summary row in memory; its `id` is the contact's id. */
 export const toIndexEntry = row => ({
     id: row.contactId,
+    letterMask: row.letterMask,
+    otherMask: row.otherMask,
     searchText: row.searchText,
     sortKey: row.id.slice(0, row.id.lastIndexOf(KEY_SEPARATOR)),
     name: row.name,
