@@ -6,9 +6,8 @@ import {
 import { findOccurrences } from "../Rules/agenda/occurrences";
 import { buildFileName } from "../Rules/export/formats";
 import { FIELD_TYPES } from "../Rules/fields/fieldTypes";
-import { compareBySortKey } from "../Rules/text/sortKey";
 import { toTimestamp } from "../Rules/values/date";
-import { compareValues, indexById, splitIntoChunks } from "../Utils/arrays";
+import { appendToGroup, compareValues, splitIntoChunks } from "../Utils/arrays";
 import {
     forEachInSlices,
     mapInSlices,
@@ -20,35 +19,57 @@ import { readGroupEntries } from "./listView";
 
 const EVENTS_PER_WRITE = 2000;
 
-/** Upcoming events, soonest first; or with `isPast`, earlier ones, latest first. */
-export const readAgenda = async (services, { groupId, today, isPast }) => {
-    const entriesById = indexById(await readGroupEntries(services, groupId));
+const readEventsByContact = async (services, { today, isPast }) => {
     const definitions = await listDefinitions(services);
-    const events = [];
+    const eventsByContact = new Map();
     for (const definition of definitions.filter(
         ({ type }) => FIELD_TYPES[type].isDate,
     )) {
         const rows = await readFieldValues(services.storage, definition.id);
         await forEachInSlices(rows, ({ id, contactId, value }) => {
-            const entry = entriesById.get(contactId);
-            const day =
-                entry &&
-                findOccurrences(definition, value, today)[
-                    isPast ? "previous" : "next"
-                ];
+            const { previous, next } = findOccurrences(
+                definition,
+                value,
+                today,
+            );
+            const day = isPast ? previous : next;
             if (day) {
-                // Within a day, all-day events precede timed ones.
-                const time = definition.type === "datetime" ? day + value : day;
-                events.push({ id, entry, definition, value, day, time });
+                appendToGroup(eventsByContact, contactId, {
+                    id,
+                    entry: null,
+                    definition,
+                    value,
+                    day,
+                });
             }
         });
     }
-    const direction = isPast ? -1 : 1;
-    return sortInSlices(
-        events,
-        (left, right) =>
-            direction * compareValues(left.time, right.time) ||
-            compareBySortKey(left.entry, right.entry),
+    return eventsByContact;
+};
+
+// Within a day, all-day events precede timed ones.
+const getTimeKey = ({ definition, day, value }) =>
+    definition.type === "datetime" ? day + value : day;
+
+/** Upcoming events, soonest first; or with `isPast`, earlier ones, latest first. */
+export const readAgenda = async (services, criteria) => {
+    const entries = await readGroupEntries(services, criteria.groupId);
+    const eventsByContact = await readEventsByContact(services, criteria);
+
+    // The entries are alphabetical, so only the distinct times need sorting.
+    const eventsByTime = new Map();
+    await forEachInSlices(entries, entry =>
+        eventsByContact.get(entry.id)?.forEach(event => {
+            event.entry = entry;
+            appendToGroup(eventsByTime, getTimeKey(event), event);
+        }),
+    );
+    const timeKeys = await sortInSlices(
+        [...eventsByTime.keys()],
+        compareValues,
+    );
+    return (criteria.isPast ? timeKeys.reverse() : timeKeys).flatMap(key =>
+        eventsByTime.get(key),
     );
 };
 

@@ -4,6 +4,7 @@ import { compareBySortKey } from "../text/sortKey";
 /**
  * Returns the sorted `entries` without `removedEntries` and with
  * `savedEntries`. Idempotent, so a patch may follow a load that includes it.
+ * For at most a few thousand edits: each one adds an argument to `concat`.
  */
 export const patchEntries = (entries, removedEntries, savedEntries) => {
     const edits = [
