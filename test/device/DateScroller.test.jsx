@@ -6,6 +6,9 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import DateScroller from "../../src/Device/DateScroller";
 import { WINDOW_METRICS } from "../support/screenEnvironment";
 
+// Otherwise the dialog's fade would update state outside act().
+jest.useFakeTimers();
+
 const INITIAL_DATE = new Date(2027, 0, 15, 10, 0);
 const PICKED_DAY = new Date(2027, 2, 1, 10, 0);
 const PICKED_TIME = new Date(2027, 2, 1, 14, 30);

@@ -149,6 +149,11 @@ describe("the rail", () => {
     });
 });
 
+test("an extended entry matches words from its notes and its name together", () => {
+    const filterEntries = createEntryFilter([extendEntry(toEntry(), "Quay 7")]);
+    expect(filterEntries("quay 7 mara")).toHaveLength(1);
+});
+
 test("the matched line of a note starts near the match", () => {
     const entry = extendEntry(
         toEntry(),

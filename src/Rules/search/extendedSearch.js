@@ -1,16 +1,16 @@
 import { foldText } from "../text/fold";
+import { computeMasks } from "./characterMasks";
 import { parseQuery } from "./query";
 
 const EXCERPT_LEAD_WORD_COUNT = 4;
 const MAX_EXCERPT_LENGTH = 200;
 
 /** Copies an index entry so that it also matches `extendedText`. */
-export const extendEntry = (entry, extendedText) => ({
-    ...entry,
-    extendedText,
+export const extendEntry = (entry, extendedText) => {
     // Prepended, because the phone digits must stay last.
-    searchText: `${foldText(extendedText)} ${entry.searchText}`,
-});
+    const searchText = `${foldText(extendedText)} ${entry.searchText}`;
+    return { ...entry, ...computeMasks(searchText), searchText, extendedText };
+};
 
 /** The line of an extended entry that matches most words of `queryText`. */
 export const findMatchedLine = ({ extendedText }, queryText) => {
