@@ -25,5 +25,7 @@ export default defineConfig({
         command: `vite build --logLevel warn && vite preview --port ${port}`,
         url: baseURL,
         timeout: 180_000,
+        // A killed Vite leaves its lock file, which can block the next run.
+        gracefulShutdown: { signal: "SIGTERM", timeout: 5000 },
     },
 });
