@@ -1,3 +1,4 @@
+import EmptyState from "../../Components/EmptyState";
 import QueryFallback from "../../Components/QueryFallback";
 import ScreenFrame from "../../Components/ScreenFrame";
 import { useContactIndex } from "../../Hooks/useContactIndex";
@@ -6,7 +7,8 @@ import MemberPicker from "./MemberPicker";
 
 const MemberPickerScreen = ({ navigation, route }) => {
     const { groupId } = route.params;
-    const group = useGroups().data?.find(({ id }) => id === groupId);
+    const groupsQuery = useGroups();
+    const group = groupsQuery.data?.find(({ id }) => id === groupId);
     const membersQuery = useMemberIds(groupId);
     const index = useContactIndex();
 
@@ -17,8 +19,12 @@ const MemberPickerScreen = ({ navigation, route }) => {
             entries={index.entries}
         />
     ) : (
-        <ScreenFrame title={group?.name} onBack={navigation.goBack}>
-            <QueryFallback queries={[membersQuery, index]} />
+        <ScreenFrame title={group?.name ?? "Group"} onBack={navigation.goBack}>
+            {groupsQuery.data && !group ? (
+                <EmptyState icon="users" title="This group no longer exists" />
+            ) : (
+                <QueryFallback queries={[groupsQuery, membersQuery, index]} />
+            )}
         </ScreenFrame>
     );
 };

@@ -69,7 +69,7 @@ const DeviceImport = ({ onRetry }) => {
             icon="smartphone"
             iconColor="link"
             title={`${formatCount(plan.itemCount, "contact")} on this device`}
-            message="Kithfolio makes its own copy. The phone's contacts are never changed."
+            message="Kithfolio copies names, details, birthdays and job titles. Photos, nicknames and departments are left behind. The phone's contacts are never changed."
             actions={[
                 plan.itemCount > 0 && {
                     label: "Import",
